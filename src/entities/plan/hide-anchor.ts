@@ -1,0 +1,118 @@
+import type { CalendarEvent } from '@shared/lib/calendar/calendar';
+import { pushTo } from '@shared/lib/collections';
+import { hashText } from '@shared/lib/hash';
+import { toMinute, type Minute, type Span } from '@shared/lib/time/minutes';
+
+import type { PlanEvent } from './types';
+
+/** What is remembered of one calendar row in order to find it again. It holds no text. */
+export interface HideAnchor extends Span {
+    eventId: string;
+    calendarId: string;
+    seriesId: string | null;
+    /** The occurrence's place in its series. */
+    slot: Minute;
+    allDay: boolean;
+    titleHash: string;
+    createdAt: string | null;
+}
+
+export interface Sighting {
+    event: PlanEvent;
+    row: CalendarEvent;
+}
+
+export interface EventIndex {
+    bySlot: Map<Minute, Sighting[]>;
+    /** By row id, and by series id. */
+    byId: Map<string, Sighting[]>;
+}
+
+const slotOf = ({ event, row }: Sighting): Minute =>
+    row.originalStart ? toMinute(Date.parse(row.originalStart)) : event.start;
+
+export function anchorOf(sighting: Sighting, salt: string): HideAnchor {
+    const { start, end, allDay, name } = sighting.event;
+    const { id: eventId, calendarId, seriesId, createdAt } = sighting.row;
+    return {
+        eventId,
+        calendarId,
+        seriesId,
+        slot: slotOf(sighting),
+        start,
+        end,
+        allDay,
+        titleHash: hashText(salt, name),
+        createdAt,
+    };
+}
+
+export function indexEvents(events: readonly PlanEvent[]): EventIndex {
+    const index: EventIndex = { bySlot: new Map(), byId: new Map() };
+    for (const event of events) {
+        for (const row of event.copies) {
+            const sighting = { event, row };
+            const slot = slotOf(sighting);
+            pushTo(index.bySlot, event.start, sighting);
+            if (slot !== event.start) pushTo(index.bySlot, slot, sighting);
+            pushTo(index.byId, row.id, sighting);
+            if (row.seriesId !== null && row.seriesId !== row.id) pushTo(index.byId, row.seriesId, sighting);
+        }
+    }
+    return index;
+}
+
+export const hasTitle = (anchor: HideAnchor, event: PlanEvent, salt: string): boolean =>
+    hashText(salt, event.name) === anchor.titleHash;
+
+const hasTime = (anchor: HideAnchor, event: PlanEvent): boolean =>
+    event.start === anchor.start && event.end === anchor.end && event.allDay === anchor.allDay;
+
+const hasCreation = (anchor: HideAnchor, row: CalendarEvent): boolean =>
+    row.createdAt !== null && row.createdAt === anchor.createdAt;
+
+/** Whether the ids say that this is the anchored occurrence. Ids get reused, so that alone proves nothing. */
+function hasIdentity(anchor: HideAnchor, sighting: Sighting): boolean {
+    const { id, seriesId } = sighting.row;
+    if (seriesId === (anchor.seriesId ?? anchor.eventId) && slotOf(sighting) === anchor.slot) return true;
+    // Occurrences share their series' id; only a row with an id of its own is named by it.
+    return id === anchor.eventId && seriesId !== id;
+}
+
+/** Finds the anchored occurrence by the strongest evidence that there is. Two things must always agree. */
+export function locate(anchor: HideAnchor, index: EventIndex, salt: string): Sighting | undefined {
+    const titled = ({ event }: Sighting): boolean => hasTitle(anchor, event, salt);
+    const atHome = ({ row }: Sighting): boolean => row.calendarId === anchor.calendarId;
+    const namesakes = [anchor.eventId, anchor.seriesId ?? []].flat().flatMap(id => index.byId.get(id) ?? []);
+    const sameIds = namesakes.filter(sighting => hasIdentity(anchor, sighting));
+    const twins = (index.bySlot.get(anchor.start) ?? []).filter(
+        sighting => hasTime(anchor, sighting.event) && titled(sighting)
+    );
+    // iOS may give an edited occurrence a new id, but it keeps its original slot.
+    const detached = (sighting: Sighting): boolean =>
+        anchor.seriesId !== null &&
+        sighting.row.originalStart !== null &&
+        slotOf(sighting) === anchor.slot &&
+        atHome(sighting) &&
+        titled(sighting);
+
+    return (
+        sameIds.find(({ row }) => hasCreation(anchor, row)) ??
+        twins.find(({ row }) => row.id === anchor.eventId) ??
+        twins.find(atHome) ??
+        sameIds.find(sighting => atHome(sighting) && (hasTime(anchor, sighting.event) || titled(sighting))) ??
+        index.bySlot.get(anchor.slot)?.find(detached) ??
+        twins[0]
+    );
+}
+
+/** Any occurrence of the anchored series, for when the anchored one is not among these events. */
+export function locateRepeat(anchor: HideAnchor, index: EventIndex, salt: string): Sighting | undefined {
+    if (anchor.seriesId === null) return undefined;
+    return index.byId
+        .get(anchor.seriesId)
+        ?.find(
+            ({ event, row }) =>
+                hasCreation(anchor, row) || (row.calendarId === anchor.calendarId && hasTitle(anchor, event, salt))
+        );
+}

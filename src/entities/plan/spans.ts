@@ -1,0 +1,77 @@
+import { lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
+
+/** Anything shorter is neither a free gap nor a pause that ends a run. */
+const SHORTEST_GAP = 10;
+
+/** The minutes of `within` that the spans cover, merged and in order. A table by start minute does away with sorting. */
+export function coverOf(spans: readonly Span[], within: Span): Span[] {
+    if (spans.length === 0) return [];
+    const origin = within.start;
+    const size = within.end - origin;
+    const reach = new Uint16Array(size);
+    let first = size;
+    let last = -1;
+    for (let i = 0; i < spans.length; i++) {
+        const span = spans[i]!;
+        const start = Math.max(span.start - origin, 0);
+        const end = Math.min(span.end - origin, size);
+        if (start >= end || end <= reach[start]!) continue;
+        reach[start] = end;
+        if (start < first) first = start;
+        if (start > last) last = start;
+    }
+
+    const cover: Span[] = [];
+    let current: Span | undefined;
+    for (let minute = first; minute <= last; minute++) {
+        const end = reach[minute]!;
+        if (end === 0) continue;
+        if (!current || origin + minute > current.end)
+            cover.push((current = { start: origin + minute, end: origin + end }));
+        else if (origin + end > current.end) current.end = origin + end;
+    }
+    return cover;
+}
+
+/** The stretches of `within`, `shortest` minutes or longer, that no span covers. */
+export function freeGaps(busy: readonly Span[], within: Span, shortest = SHORTEST_GAP): Span[] {
+    const gaps: Span[] = [];
+    let start = within.start;
+    for (const stretch of [...coverOf(busy, within), { start: within.end, end: within.end }]) {
+        if (stretch.start - start >= shortest) gaps.push({ start, end: stretch.start });
+        start = stretch.end;
+    }
+    return gaps;
+}
+
+/** Joins a cover across pauses too short to count as a gap. */
+export function runsOf(cover: readonly Span[]): Span[] {
+    const runs: Span[] = [];
+    let run: Span | undefined;
+    for (const { start, end } of cover) {
+        if (run && start - run.end < SHORTEST_GAP) run.end = end;
+        else runs.push((run = { start, end }));
+    }
+    return runs;
+}
+
+export const intersect = (a: Span, b: Span): Span => ({
+    start: Math.max(a.start, b.start),
+    end: Math.min(a.end, b.end),
+});
+
+export const contains = (outer: Span, inner: Span): boolean => outer.start <= inner.start && inner.end <= outer.end;
+
+export const minutesIn = (cover: readonly Span[], within: Span): number =>
+    cover.reduce((sum, span) => sum + Math.max(0, lengthOf(intersect(span, within))), 0);
+
+/** The parts of the gaps, inside `bounds` and clear of `taken`, that can hold `minutes`. */
+export function roomFor(minutes: number, gaps: readonly Span[], bounds: Span, taken: readonly Span[]): Span[] {
+    return gaps
+        .map(gap => intersect(gap, bounds))
+        .filter(gap => lengthOf(gap) >= minutes)
+        .flatMap(gap => freeGaps(taken, gap, minutes));
+}
+
+/** The next 5-minute mark after now: nothing is offered sooner. */
+export const earliestStart = (now: Minute): Minute => now - (now % 5) + 5;

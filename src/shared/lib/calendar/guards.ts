@@ -1,0 +1,35 @@
+import { PlainError } from '../errors';
+import { quote } from '../text';
+import { DAY, MINUTE_MS } from '../time/minutes';
+import type { CalendarEvent, CalendarSource, EventQuery } from './calendar';
+
+const EVENT_LIMIT = 20_000;
+
+export function matchesQuery(event: CalendarEvent, query: EventQuery): boolean {
+    if (!query.calendarIds.includes(event.calendarId)) return false;
+    const start = Date.parse(event.start) / MINUTE_MS;
+    const end = Date.parse(event.end) / MINUTE_MS;
+    const margin = event.allDay ? DAY : 0;
+    // Written so that an unreadable date is never outside: the planner counts those rows.
+    const outside = Math.min(start, end) >= query.end + margin || Math.max(start, end) < query.start - margin;
+    return !outside && (query.keep?.(event) ?? true);
+}
+
+export function refuseTooMany(events: CalendarEvent[], calendars: CalendarSource[]): void {
+    if (events.length <= EVENT_LIMIT) return;
+    const [largest] = calendars
+        .map(({ id, title }) => ({ title, count: events.filter(event => event.calendarId === id).length }))
+        .sort((a, b) => b.count - a.count);
+    throw new PlainError(
+        `These three days hold more than 20,000 events, which is the limit. The largest calendar is ${quote(largest?.title ?? '')}: switch it off under Calendars.`
+    );
+}
+
+export function refuseUnwritable(calendar: CalendarSource | undefined): void {
+    if (!calendar?.allowsWrite) throw new PlainError('That calendar doesn’t accept new events.');
+}
+
+export function refuseForeign(event: CalendarEvent, marker: string): void {
+    if (!marker || !event.notes.includes(marker) || event.seriesId !== null)
+        throw new PlainError('That event has been edited, so it was left in your calendar.');
+}

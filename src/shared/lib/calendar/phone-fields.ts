@@ -1,0 +1,100 @@
+import type { ExpoCalendar, ExpoCalendarAttendee, ExpoCalendarEvent } from 'expo-calendar';
+import type { Event as LegacyEvent } from 'expo-calendar/legacy';
+
+import { addDays, DAY, MINUTE_MS, toMinute, utcDate } from '../time/minutes';
+import { localDate } from '../time/zone';
+import type { CalendarEvent, CalendarSource } from './calendar';
+
+type NativeDate = string | Date | null | undefined;
+
+/** Android formats dates in the phone's own digits. Each of these scripts' zeros sits at a code point ending in 0 or 6. */
+const DIGITS_FROM_0 = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59\u0f20-\u0f29\u1040-\u1049]/g;
+const DIGITS_FROM_6 = /[\u0966-\u096f\u09e6-\u09ef]/g;
+
+function isoText(value: NativeDate): string {
+    if (value instanceof Date) return value.toJSON() ?? '';
+    return (value ?? '')
+        .replace(DIGITS_FROM_0, digit => String(digit.charCodeAt(0) % 16))
+        .replace(DIGITS_FROM_6, digit => String((digit.charCodeAt(0) % 16) - 6));
+}
+
+/** Android bounds an all-day event with UTC midnights; iOS with local days that end at 23:59:59. */
+function allDayDate(text: string, edge: 'start' | 'end', timeZone: string): string {
+    const milliseconds = Date.parse(text);
+    if (Number.isNaN(milliseconds)) return text;
+    if (milliseconds % (DAY * MINUTE_MS) === 0) return utcDate(toMinute(milliseconds));
+    return edge === 'start'
+        ? localDate(toMinute(milliseconds), timeZone)
+        : addDays(localDate(toMinute(milliseconds - 1), timeZone), 1);
+}
+
+/** Results are live native objects whose fields can be null, so each is copied once, with a default. */
+export function copyEvent(native: ExpoCalendarEvent | LegacyEvent, timeZone: string): CalendarEvent {
+    const { id, allDay, originalId, originalStartDate } = native;
+    const time = (value: NativeDate, edge: 'start' | 'end'): string =>
+        allDay ? allDayDate(isoText(value), edge, timeZone) : isoText(value);
+    const repeats = Boolean(originalId || native.recurrenceRule || native.isDetached);
+    return {
+        id,
+        calendarId: native.calendarId,
+        title: native.title ?? '',
+        notes: native.notes ?? '',
+        start: time(native.startDate, 'start'),
+        end: time(native.endDate, 'end'),
+        allDay: Boolean(allDay),
+        attendees: 0,
+        declined: false,
+        cancelled: /^cancell?ed$/.test(native.status),
+        seriesId: repeats ? (originalId ?? id) : null,
+        originalStart: repeats && originalStartDate ? time(originalStartDate, 'start') : null,
+        createdAt: isoText(native.creationDate) || null,
+    };
+}
+
+export function copyCalendar(native: ExpoCalendar, defaultId: string | null): CalendarSource {
+    const hidden = native.isVisible === false;
+    return {
+        id: native.id,
+        title: native.title || 'Untitled calendar',
+        source: native.source?.name || 'This phone',
+        color: native.color ?? null,
+        allowsWrite: native.allowsModifications && !hidden,
+        isPrimary: native.isPrimary === true || native.id === defaultId,
+        problem: hidden ? 'hidden' : native.isSynced === false ? 'unsynced' : null,
+    };
+}
+
+/** iOS gives a `mailto:` URL, Android an email address. */
+const addressOf = (text: string | null | undefined): string => (text ?? '').toLowerCase().replace(/^mailto:/, '');
+
+// Google names a shared calendar itself as the organizer of its events.
+const isCalendarAddress = (address: string): boolean => address.endsWith('.calendar.google.com');
+
+const organizerOf = (native: ExpoCalendarEvent): string =>
+    addressOf(native.organizer?.url ?? native.organizer?.name ?? native.organizerEmail);
+
+/** Only someone else's event can have been declined. */
+export function isInvitation(native: ExpoCalendarEvent, owner: string | undefined): boolean {
+    const organizer = organizerOf(native);
+    return organizer !== '' && organizer !== addressOf(owner) && !native.organizer?.isCurrentUser;
+}
+
+export function readAttendance(
+    native: ExpoCalendarEvent,
+    guests: ExpoCalendarAttendee[],
+    owner: string | undefined
+): Pick<CalendarEvent, 'attendees' | 'declined'> {
+    const listed = guests.map(guest => ({ guest, address: addressOf(guest.email ?? guest.url ?? guest.name) }));
+    const people = listed.filter(
+        ({ guest, address }) => !/^(room|resource)$/.test(guest.type) && !isCalendarAddress(address)
+    );
+    const organizer = organizerOf(native);
+    const organizerUnlisted =
+        organizer !== '' &&
+        !isCalendarAddress(organizer) &&
+        !listed.some(
+            ({ guest, address }) => address === organizer || (guest.isCurrentUser && native.organizer?.isCurrentUser)
+        );
+    const user = listed.find(({ guest, address }) => guest.isCurrentUser ?? (owner && address === addressOf(owner)));
+    return { attendees: people.length + Number(organizerUnlisted), declined: user?.guest.status === 'declined' };
+}
