@@ -3,7 +3,7 @@ import { createHide, repeats, type HiddenEvent } from '@entities/plan/hides';
 import { notesFor } from '@entities/plan/marker';
 import { BREAKS } from '@entities/plan/needs';
 import type { CalendarEvent, CalendarSource } from '@shared/lib/calendar/calendar';
-import { plainEvent } from '@shared/lib/calendar/stand-in-calendar';
+import { plainEvent } from '@shared/lib/calendar/rows';
 import { toMinute } from '@shared/lib/time/minutes';
 
 import { parseTime, type Scenario } from './schema';

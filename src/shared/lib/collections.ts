@@ -4,10 +4,6 @@ export function pushTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: V
     else groups.set(key, [value]);
 }
 
-export function without<Value>(table: Record<string, Value>, ids: readonly string[]): Record<string, Value> {
-    return Object.fromEntries(Object.entries(table).filter(([id]) => !ids.includes(id)));
-}
-
 /** Keeps the old value when nothing changed, so nothing is saved or redrawn for it. */
 export const keepIfEqual = <Value>(old: Value | undefined, next: Value): Value =>
     old !== undefined && JSON.stringify(old) === JSON.stringify(next) ? old : next;

@@ -1,0 +1,78 @@
+import { prepareEvents, spanOf } from '@entities/plan/events';
+import { hasTitle, indexEvents, type HideAnchor } from '@entities/plan/hide-anchor';
+import { followHide, sight, type HiddenEvent } from '@entities/plan/hides';
+import type { PlanEvent } from '@entities/plan/types';
+import type { CalendarEvent } from '@shared/lib/calendar/calendar';
+
+import type { Agenda } from './agenda';
+import { put, type Saved } from './saved';
+
+/** The rows that now start when the anchored occurrence did. Its own calendar is enough, unless a resync replaced that. */
+export function rowsAtAnchor(
+    agenda: Agenda,
+    anchor: HideAnchor,
+    liveIds: string[],
+    chosenIds: string[]
+): Promise<CalendarEvent[]> {
+    return agenda.services.calendar.getEvents({
+        calendarIds: liveIds.includes(anchor.calendarId) ? [...new Set([anchor.calendarId, ...chosenIds])] : chosenIds,
+        start: anchor.start,
+        end: anchor.start + 1,
+        keep: row => spanOf(row)?.start === anchor.start,
+    });
+}
+
+/** Repeating events that have this series' id or its title, but not both: renamed, resynced, or someone else's. */
+function lookalikes(
+    hide: HiddenEvent,
+    anchor: HideAnchor,
+    events: readonly PlanEvent[],
+    settled: Set<string>
+): string[] {
+    return events.flatMap(event =>
+        event.copies.flatMap(({ seriesId }) => {
+            const key = `${hide.id} ${anchor.seriesId} ${seriesId} ${event.name}`;
+            if (seriesId === null || settled.has(key)) return [];
+            if (seriesId === anchor.seriesId || hasTitle(anchor, event, hide.id)) return [key];
+            settled.add(key);
+            return [];
+        })
+    );
+}
+
+/** Settles doubt about a hidden series by going back to the occurrence last seen, whose time is known for sure. */
+export async function lookUpSeries(
+    agenda: Agenda,
+    listed: readonly CalendarEvent[],
+    liveIds: string[],
+    chosenIds: string[]
+): Promise<CalendarEvent[]> {
+    const hides = Object.values(agenda.store.get().saved.hides).filter(({ scope }) => scope === 'series');
+    if (hides.length === 0) return [];
+    const { events } = prepareEvents(listed);
+    const index = indexEvents(events);
+    const found: CalendarEvent[] = [];
+    for (const hide of hides) {
+        for (const anchor of hide.anchors.filter(candidate => !sight(hide, candidate, index))) {
+            const doubts = lookalikes(hide, anchor, events, agenda.settledLookups);
+            if (doubts.length === 0) continue;
+            const rows = await rowsAtAnchor(agenda, anchor, liveIds, chosenIds);
+            const seen = sight(hide, anchor, indexEvents(prepareEvents(rows).events));
+            if (!seen) continue;
+            found.push(seen.row);
+            // An unchanged series proves the lookalikes to be strangers.
+            if (seen.row.seriesId === anchor.seriesId && hasTitle(anchor, seen.event, hide.id))
+                doubts.forEach(key => agenda.settledLookups.add(key));
+        }
+    }
+    return found;
+}
+
+export function followHides(saved: Saved, rows: readonly CalendarEvent[], liveIds: string[]): Saved {
+    const hides = Object.values(saved.hides);
+    if (hides.length === 0) return saved;
+    const index = indexEvents(prepareEvents(rows).events);
+    const live = new Set(liveIds);
+    const changed = hides.map(hide => followHide(hide, index, live)).filter(hide => hide !== saved.hides[hide.id]);
+    return changed.length > 0 ? put('hides', Object.fromEntries(changed.map(hide => [hide.id, hide])))(saved) : saved;
+}

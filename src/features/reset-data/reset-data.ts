@@ -1,0 +1,9 @@
+import type { Agenda } from '@entities/agenda/agenda';
+import { NOTHING_SAVED } from '@entities/agenda/saved';
+import { syncReminders } from '@features/reminders/reminders';
+
+/** Forgets everything but the subscription. The calendar is left alone. */
+export async function resetLocalData(agenda: Agenda): Promise<void> {
+    await agenda.calendarTurn(() => agenda.save(({ entitlement }) => ({ ...NOTHING_SAVED, entitlement })));
+    await syncReminders(agenda);
+}
