@@ -2,7 +2,14 @@ import { loadTagOf } from '@entities/plan/category';
 import { TAG_SYMBOLS } from '@entities/plan/marker';
 import { BREAKS } from '@entities/plan/needs';
 import type { DayPlan } from '@entities/plan/plan';
-import { describePart, explainCategory, formatPoints, formatSpan, titleOf } from '@entities/plan/wording';
+import {
+    describeCounts,
+    describePart,
+    explainCategory,
+    formatPoints,
+    formatSpan,
+    titleOf,
+} from '@entities/plan/wording';
 import { countOf, shorten } from '@shared/lib/text';
 import { formatDate, type TimeFormatter } from '@shared/lib/time/format';
 import { lengthOf, toDate } from '@shared/lib/time/minutes';
@@ -29,11 +36,10 @@ export function jsonReport({ days, skipped }: ScenarioPlan): string {
 const printable = (text: string): string => shorten(text.replace(/\p{Cc}/gu, ' '), 60);
 
 function dayLines(day: DayPlan, formatTime: TimeFormatter): string[] {
-    const { date, score, level, eventCount, focusMinutes } = day.load;
-    const hidden = day.hiddenCount > 0 ? `, ${day.hiddenCount} hidden` : '';
+    const { date, score, level } = day.load;
     return [
         '',
-        `${formatDate(date)}  ${TAG_SYMBOLS[level]} ${level} ${score}  (${countOf(eventCount, 'event')}, ${focusMinutes} focus min${hidden})`,
+        `${formatDate(date)}  ${TAG_SYMBOLS[level]} ${level} ${score}  (${describeCounts(day).join(', ')})`,
         ...day.breakdown.map(part => {
             const { name, detail } = describePart(part, formatTime);
             return `  ${formatPoints(part.points).padStart(11)}  ${name} ${detail}`.trimEnd();

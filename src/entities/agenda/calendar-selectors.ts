@@ -1,6 +1,7 @@
 import memoizeOne from 'memoize-one';
 
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
+import { shorten } from '@shared/lib/text';
 
 import type { AgendaState } from './agenda';
 import { refOf, resolveRef, type CalendarRef } from './calendar-ref';
@@ -34,4 +35,9 @@ export function selectWriteCalendar(state: CalendarState): CalendarSource | unde
     const chosen = all.filter(({ id }) => selectChosenIds(state).includes(id));
     const candidates = chosen.length > 0 ? chosen : all;
     return all.find(({ id }) => id === preferredId) ?? candidates.find(({ isPrimary }) => isPrimary) ?? candidates[0];
+}
+
+export function calendarTitles(rows: readonly { calendarId: string }[], state: CalendarState): string {
+    const holders = selectCalendars(state).filter(({ id }) => rows.some(({ calendarId }) => calendarId === id));
+    return holders.map(({ title }) => shorten(title, 40)).join(', ') || 'Unknown calendar';
 }

@@ -3,6 +3,7 @@ import { formatDuration, type TimeFormatter } from '@shared/lib/time/format';
 import { lengthOf, type Span } from '@shared/lib/time/minutes';
 
 import { isDayLong } from './events';
+import type { DayPlan } from './plan';
 import type { Category, PlanEvent, ScorePart } from './types';
 
 export const titleOf = (event: PlanEvent): string => event.title || 'Untitled event';
@@ -37,4 +38,9 @@ export function describePart(part: ScorePart, formatTime: TimeFormatter): { name
         };
     if ('minutes' in part) return { name: PART_NAMES[part.kind], detail: formatDuration(part.minutes) };
     return part.kind === 'cap' ? { name: 'Capped at 100', detail: '' } : { name: 'Never below 0', detail: '' };
+}
+
+export function describeCounts({ load, hiddenCount }: DayPlan): string[] {
+    const counts = [countOf(load.eventCount, 'event'), `${load.focusMinutes} focus min`];
+    return hiddenCount > 0 ? [...counts, `${hiddenCount} hidden`] : counts;
 }

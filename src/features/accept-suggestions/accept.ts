@@ -5,7 +5,6 @@ import type { AppEventLink, Marker, Suggestion } from '@entities/plan/types';
 import { requireWriteCalendar, withFreshCalendar, writeBreak } from '@features/book-break/write-break';
 
 export interface AcceptOutcome {
-    calendarTitle: string;
     added: AppEventLink[];
     /** The calendar refused these; they stay pending. */
     failed: Suggestion[];
@@ -33,7 +32,7 @@ export async function acceptSuggestions(agenda: Agenda, shownItems: readonly Sug
     const added: AppEventLink[] = [];
     const refused: Suggestion[] = [];
     const stale: AcceptOutcome['stale'] = [];
-    const calendarTitle = await withFreshCalendar(agenda, async () => {
+    await withFreshCalendar(agenda, async () => {
         const calendar = requireWriteCalendar(agenda);
         for (const shown of shownItems) {
             tick(agenda);
@@ -52,11 +51,10 @@ export async function acceptSuggestions(agenda: Agenda, shownItems: readonly Sug
                 () => refused.push(current)
             );
         }
-        return calendar.title;
     });
     // A write can report failure and still land; the closing read has the last word.
     added.push(...refused.flatMap(item => linkFor(agenda, item) ?? []));
-    return { calendarTitle, added, failed: refused.filter(item => !linkFor(agenda, item)), stale };
+    return { added, failed: refused.filter(item => !linkFor(agenda, item)), stale };
 }
 
 export function dismissSuggestions(agenda: Agenda, ids: readonly string[]): Promise<void> {

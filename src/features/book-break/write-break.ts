@@ -1,4 +1,4 @@
-import type { Agenda } from '@entities/agenda/agenda';
+import type { Agenda, AgendaState } from '@entities/agenda/agenda';
 import { selectWriteCalendar } from '@entities/agenda/calendar-selectors';
 import { readCalendar } from '@entities/agenda/refresh';
 import { put, remove } from '@entities/agenda/saved';
@@ -11,10 +11,17 @@ import { rowFor } from '@shared/lib/calendar/rows';
 import { PlainError } from '@shared/lib/errors';
 import type { Span } from '@shared/lib/time/minutes';
 
-export const NO_WRITABLE_CALENDAR = 'None of your calendars accepts new events.';
+const NO_WRITABLE_CALENDAR = 'None of your calendars accepts new events.';
+export const WRITE_FAILED = 'That couldn’t be added to your calendar. Try again.';
 
 export const breakName = ({ type, sessionId }: Pick<Marker, 'type' | 'sessionId'>): string =>
     (type === 'training' && findSession(sessionId)?.name) || BREAKS[type].name;
+
+/** Why nothing can be added to a calendar right now, if that is so. */
+export function selectWriteObstacle(state: AgendaState): string | null {
+    if (state.access && state.access !== 'granted') return 'Calendar access is off, so nothing can be added.';
+    return state.calendars && !selectWriteCalendar(state) ? NO_WRITABLE_CALENDAR : null;
+}
 
 export function requireWriteCalendar(agenda: Agenda): CalendarSource {
     const calendar = selectWriteCalendar(agenda.store.get());

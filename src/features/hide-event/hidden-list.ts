@@ -1,5 +1,5 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
-import { selectCalendars, selectChosenIds } from '@entities/agenda/calendar-selectors';
+import { calendarTitles, selectCalendars, selectChosenIds } from '@entities/agenda/calendar-selectors';
 import { rowsAtAnchor } from '@entities/agenda/follow-hides';
 import { selectEvents, selectFrames } from '@entities/agenda/plan-selectors';
 import { fallsOn, prepareEvents } from '@entities/plan/events';
@@ -19,7 +19,7 @@ export interface HiddenEntry {
     event: PlanEvent | undefined;
     /** The event's time, or the last one known. */
     when: When;
-    calendarTitles: string[];
+    calendars: string;
 }
 
 /** What lookups outside the three days found, by entry id. */
@@ -33,11 +33,12 @@ export function listHidden(state: AgendaState, lookedUp: LookedUp): HiddenEntry[
     return Object.values(state.saved.hides)
         .map(hide => {
             const event = eventsHiddenBy(hide, index)[0] ?? lookedUp[hide.id];
-            const calendarIds = (event?.copies ?? hide.anchors).map(({ calendarId }) => calendarId);
-            const calendarTitles = selectCalendars(state)
-                .filter(({ id }) => calendarIds.includes(id))
-                .map(({ title }) => title);
-            return { hide, event, when: event ?? hide.anchors[0]!, calendarTitles };
+            return {
+                hide,
+                event,
+                when: event ?? hide.anchors[0]!,
+                calendars: calendarTitles(event?.copies ?? hide.anchors, state),
+            };
         })
         .filter(({ hide, when }) => hide.scope === 'series' || !isPast(when, today))
         .sort((a, b) => a.when.start - b.when.start);

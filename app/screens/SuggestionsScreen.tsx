@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectSuggestions } from '@entities/agenda/plan-selectors';
+import { useSuggestionActions } from '@features/accept-suggestions/useSuggestionActions';
+import { AddBreakButton } from '@features/book-break/add-to-calendar';
+import { selectWriteObstacle } from '@features/book-break/write-break';
+import { Gated, useCanUse } from '@features/subscribe/gate';
+import { Button } from '@shared/ui/button';
+import { layout } from '@shared/ui/layout';
+import { Notice } from '@shared/ui/notice';
+import { Screen } from '@shared/ui/screen';
+import { PlanPage } from '@widgets/calendars/PlanPage';
+import { SuggestionList } from '@widgets/suggestions/SuggestionList';
+
+const FEATURE = { kind: 'suggestions' } as const;
+const GROW = { flexGrow: 1 };
+
+export function SuggestionsScreen(): ReactNode {
+    const pending = useAgendaState(selectSuggestions);
+    const obstacle = useAgendaState(selectWriteObstacle);
+    const open = useCanUse(FEATURE);
+    const { busy, accept, dismiss } = useSuggestionActions();
+    const [checkedIds, setCheckedIds] = useState<string[]>([]);
+    const checked = pending.filter(({ id }) => checkedIds.includes(id));
+    const toggle = (id: string): void =>
+        setCheckedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
+    const cannotAccept = busy || obstacle !== null;
+
+    const actions = (
+        <View style={layout.wrap}>
+            {checked.length > 0 && (
+                <>
+                    <Button
+                        small
+                        variant="outline"
+                        label="Dismiss"
+                        disabled={busy}
+                        onPress={() => dismiss(checked)}
+                        style={GROW}
+                    />
+                    <Button
+                        small
+                        label="Accept Selected"
+                        disabled={cannotAccept}
+                        onPress={() => accept(checked)}
+                        style={GROW}
+                    />
+                </>
+            )}
+            <Button
+                small
+                variant={checked.length > 0 ? 'outline' : 'primary'}
+                label="Accept All"
+                disabled={cannotAccept}
+                onPress={() => accept(pending)}
+                style={GROW}
+            />
+        </View>
+    );
+    return (
+        <Screen title="Suggestions" floating={<AddBreakButton />} footer={open && pending.length > 0 && actions}>
+            <Gated feature={FEATURE}>
+                <PlanPage>
+                    {obstacle && <Notice tone="warning" message={obstacle} />}
+                    <SuggestionList checkedIds={checkedIds} onToggle={toggle} />
+                </PlanPage>
+            </Gated>
+        </Screen>
+    );
+}

@@ -1,0 +1,33 @@
+import * as calendarLibrary from 'expo-calendar';
+import * as legacyCalendarLibrary from 'expo-calendar/legacy';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as storeLibrary from 'expo-iap';
+import * as notificationLibrary from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import { createPhoneBilling } from '@shared/lib/billing/phone-billing';
+import { createPhoneCalendar } from '@shared/lib/calendar/phone-calendar';
+import { sqliteFile } from '@shared/lib/database/sqlite-file';
+import { createPhoneNotifier } from '@shared/lib/notifier/phone-notifier';
+import type { Services } from '@shared/lib/services';
+import { deviceClock } from '@shared/lib/time/device-clock';
+
+const SUBSCRIPTIONS_PAGE = Platform.select({
+    ios: 'https://apps.apple.com/account/subscriptions',
+    default: 'https://play.google.com/store/account/subscriptions',
+});
+
+export function createPhoneServices(): Services {
+    const productIds: string[] = Constants.expoConfig?.extra?.productIds ?? [];
+    return {
+        calendar: createPhoneCalendar(calendarLibrary, legacyCalendarLibrary, deviceClock.timeZone),
+        billing: createPhoneBilling(storeLibrary, productIds, deviceClock.now),
+        notifier: createPhoneNotifier(notificationLibrary),
+        databaseFile: sqliteFile,
+        clock: deviceClock,
+        newId: randomUUID,
+        openSystemSettings: () => Linking.openSettings(),
+        openStoreSubscriptions: () => Linking.openURL(SUBSCRIPTIONS_PAGE),
+    };
+}

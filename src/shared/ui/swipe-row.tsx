@@ -1,0 +1,64 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { PRESS_SPRING, SPACE } from './theme';
+
+const STARTS_AT = 10;
+const OPAQUE_AT = 80;
+const COMMITS_AT = 120;
+
+interface Props {
+    icon: IconName;
+    label: string;
+    onSwipe(): void;
+    testID: string;
+    /** In a browser a drag ends in a click, so the row asks `wasDragged` before it acts on a press. */
+    children(wasDragged: () => boolean): ReactNode;
+}
+
+/** A long swipe to the left commits; a short one springs back. */
+export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): ReactNode {
+    const offset = useSharedValue(0);
+    const swipe = useMemo(
+        () =>
+            Gesture.Pan()
+                .withTestId(testID)
+                .activeOffsetX(-STARTS_AT)
+                .failOffsetY([-STARTS_AT, STARTS_AT])
+                .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+                .onEnd(({ translationX }, completed) => {
+                    if (completed && translationX < -COMMITS_AT) scheduleOnRN(onSwipe);
+                    offset.set(withSpring(0, { ...PRESS_SPRING, overshootClamping: true }));
+                }),
+        [offset, onSwipe, testID]
+    );
+    const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+    const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / OPAQUE_AT) }));
+    return (
+        <View>
+            <Animated.View aria-hidden style={[styles.action, reveal]}>
+                <Icon name={icon} />
+                <Text variant="small">{label}</Text>
+            </Animated.View>
+            <GestureDetector gesture={swipe} touchAction="pan-y">
+                <Animated.View style={slide}>{children(() => offset.get() < -1)}</Animated.View>
+            </GestureDetector>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    action: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        right: SPACE.xl,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+});

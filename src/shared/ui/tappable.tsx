@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { pulse } from '../lib/haptics';
+import { PRESS_SPRING, TOUCH_TARGET } from './theme';
+
+const SpringPressable = Animated.createAnimatedComponent(Pressable);
+const TARGET = { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET };
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+    onPress(): void;
+    haptic?: 'light' | 'medium';
+    style?: StyleProp<ViewStyle>;
+    children: ReactNode;
+}
+
+/** Anything that can be pressed: a thumb-sized target that springs and gives a haptic. */
+export function Tappable({ onPress, haptic = 'light', style, disabled, ...props }: Props): ReactNode {
+    const scale = useSharedValue(1);
+    const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    return (
+        <SpringPressable
+            role="button"
+            disabled={disabled}
+            onPressIn={() => scale.set(withSpring(0.97, PRESS_SPRING))}
+            onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
+            onPress={() => {
+                pulse(haptic);
+                onPress();
+            }}
+            style={[TARGET, style, disabled && { opacity: 0.3 }, springStyle]}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,37 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { messageOf } from '../lib/errors';
+import { useShowToast } from './toast';
+
+export type Attempt = (work: Promise<unknown>, failure?: string) => Promise<void>;
+
+/** Waits for `work`, and shows a toast if it fails. */
+export function useAttempt(): Attempt {
+    const show = useShowToast();
+    return useCallback(
+        async (work, failure = 'That didn’t work. Try again.') => {
+            try {
+                await work;
+            } catch (error) {
+                show({ message: messageOf(error, failure), isError: true });
+            }
+        },
+        [show]
+    );
+}
+
+/** Runs one task at a time: a second tap while it is busy does nothing. Tasks must handle their own failures. */
+export function useOneAtATime(): [busy: boolean, run: (task: () => Promise<void>) => void] {
+    const [busy, setBusy] = useState(false);
+    const running = useRef(false);
+    const run = useCallback((task: () => Promise<void>) => {
+        if (running.current) return;
+        running.current = true;
+        setBusy(true);
+        void task().finally(() => {
+            running.current = false;
+            setBusy(false);
+        });
+    }, []);
+    return [busy, run];
+}

@@ -1,0 +1,87 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { loadTagOf } from '@entities/plan/category';
+import { isDayLong } from '@entities/plan/events';
+import type { PlanEvent } from '@entities/plan/types';
+import { LoadSymbol } from '@entities/plan/ui/LoadSymbol';
+import { formatSpan, titleOf } from '@entities/plan/wording';
+import type { Hide } from '@features/hide-event/useHide';
+import { capitalize, shorten } from '@shared/lib/text';
+import type { TimeFormatter } from '@shared/lib/time/format';
+import type { Minute } from '@shared/lib/time/minutes';
+import { usePaper } from '@shared/ui/card';
+import { Icon } from '@shared/ui/icon';
+import { layout } from '@shared/ui/layout';
+import { SwipeRow } from '@shared/ui/swipe-row';
+import { Tappable } from '@shared/ui/tappable';
+import { Text } from '@shared/ui/text';
+import { SPACE } from '@shared/ui/theme';
+
+import { TimedRow } from './TimedRow';
+
+interface Props {
+    event: PlanEvent;
+    overlapping: boolean;
+    dayStart: Minute;
+    dayEnd: Minute;
+    formatTime: TimeFormatter;
+    onOpen(event: PlanEvent): void;
+    onHide: Hide;
+}
+
+const HIDE_ACTION = [{ name: 'hide', label: 'Hide' }];
+
+function notesOn({ event, overlapping, dayStart, dayEnd }: Props): string[] {
+    if (isDayLong(event)) return ['Not scored'];
+    const tag = loadTagOf(event);
+    const notes = [
+        capitalize(tag),
+        tag !== event.category && event.category,
+        overlapping && 'overlaps',
+        event.start < dayStart && 'from the day before',
+        event.end > dayEnd && 'into the next day',
+    ];
+    return notes.filter(note => note !== false);
+}
+
+export const EventRow = memo(function EventRow(props: Props): ReactNode {
+    const { event, formatTime, onOpen, onHide } = props;
+    const paper = usePaper();
+    const hide = useCallback(() => onHide(event, 'one'), [event, onHide]);
+    const dayLong = isDayLong(event);
+    const title = shorten(titleOf(event), 140);
+    const notes = notesOn(props);
+    return (
+        <TimedRow
+            from={dayLong ? 'All day' : formatTime(event.start)}
+            to={dayLong || event.end === event.start ? undefined : formatTime(event.end)}
+        >
+            <SwipeRow icon="EyeOff" label="Hide" onSwipe={hide} testID={`swipe ${title}`}>
+                {wasDragged => (
+                    <Tappable
+                        aria-label={[title, dayLong ? 'all day' : formatSpan(event, formatTime), ...notes].join(', ')}
+                        accessibilityActions={HIDE_ACTION}
+                        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'hide' && hide()}
+                        onPress={() => wasDragged() || onOpen(event)}
+                        style={[paper, layout.row, { padding: SPACE.md }]}
+                    >
+                        {dayLong ? (
+                            <Icon name="CalendarDays" size={16} />
+                        ) : (
+                            <LoadSymbol tag={loadTagOf(event)} tone={event.category === 'recovery' ? 'tint' : 'text'} />
+                        )}
+                        <View style={layout.fill}>
+                            <Text variant="strong" numberOfLines={3}>
+                                {title}
+                            </Text>
+                            <Text variant="caption" tone="secondary">
+                                {notes.join(' · ')}
+                            </Text>
+                        </View>
+                    </Tappable>
+                )}
+            </SwipeRow>
+        </TimedRow>
+    );
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectDays, selectFrames } from '@entities/agenda/plan-selectors';
+import { useAddToCalendar } from '@features/book-break/add-to-calendar';
+import { useGate } from '@features/subscribe/gate';
+import { dayName } from '@shared/lib/time/format';
+import type { IsoDate } from '@shared/lib/time/minutes';
+import { Appear } from '@shared/ui/appear';
+import { Button } from '@shared/ui/button';
+import { layout } from '@shared/ui/layout';
+import { MessageCard } from '@shared/ui/message-card';
+import { Notice } from '@shared/ui/notice';
+import { useLargeText } from '@shared/ui/text-scale';
+import { SPACE } from '@shared/ui/theme';
+
+import { DayCard } from './DayCard';
+
+export function ThreeDayOutlook(): ReactNode {
+    const [{ date: today }, ...later] = useAgendaState(selectFrames);
+    const days = useAgendaState(selectDays);
+    const readFailed = useAgendaState(state => state.readError !== null);
+    const navigation = useNavigation();
+    const gate = useGate();
+    const add = useAddToCalendar();
+    const stacked = useLargeText();
+    const open = (date: IsoDate): void =>
+        gate({ kind: 'day', isToday: date === today }, () => navigation.navigate('Day', { date }));
+
+    const emptyDays = days.filter(day => day.events.length + day.dayLong.length + day.hiddenCount === 0);
+    if (emptyDays.length === 3 && !readFailed)
+        return (
+            <MessageCard
+                icon="Sun"
+                title="Your next three days are clear"
+                message="A good time to book something for yourself."
+            >
+                <Button label="Add Session" onPress={() => add({ type: 'training' })} />
+            </MessageCard>
+        );
+
+    const highDates = days.filter(day => day.load.level === 'high').map(day => day.frame.date);
+    const [firstHigh] = highDates;
+    const names = highDates
+        .map(date => dayName(date, today))
+        .join(', ')
+        .replace(/, (?=\w+$)/, ' and ')
+        .replace(' Tomorrow', ' tomorrow');
+    return (
+        <>
+            {firstHigh && (
+                <Notice
+                    tone="warning"
+                    title="Overloaded day ahead"
+                    message={`${names} ${highDates.length > 1 ? 'have' : 'has'} a high load.`}
+                    onPress={() => open(firstHigh)}
+                />
+            )}
+            <Appear>
+                <DayCard date={today} onPress={() => open(today)} />
+            </Appear>
+            <View style={{ flexDirection: stacked ? 'column' : 'row', gap: SPACE.lg }}>
+                {later.map(({ date }) => (
+                    <Appear key={date} delay={150} style={!stacked && layout.fill}>
+                        <DayCard date={date} onPress={() => open(date)} />
+                    </Appear>
+                ))}
+            </View>
+        </>
+    );
+}
