@@ -8,5 +8,11 @@ const onPath = ['chromium', 'chromium-browser', 'google-chrome']
 /** With neither CHROMIUM_PATH nor a browser on PATH, Playwright uses its own download. */
 exports.launchOptions = {
     executablePath: process.env.CHROMIUM_PATH ?? onPath,
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic', '--no-first-run'],
+    args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--no-first-run',
+    ],
 };

@@ -1,0 +1,26 @@
+const expo = require('eslint-config-expo/flat');
+
+const LAYERS = ['src/shared', 'src/entities', 'src/features', 'src/widgets', 'app'];
+const zones = LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1) }));
+// Hermes lacks the first two; the rest would contact a server.
+const BANNED = [
+    'toSorted',
+    'groupBy',
+    'getExpoPushTokenAsync',
+    'setAutoServerRegistrationEnabledAsync',
+    'verifyPurchaseWithProvider',
+];
+
+module.exports = [
+    { ignores: ['dist', '.expo', 'test-results'] },
+    ...expo,
+    {
+        settings: { 'import/resolver': { typescript: true } },
+        rules: {
+            'import/no-restricted-paths': ['error', { zones }],
+            'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Text', 'Alert'] }],
+            'no-restricted-properties': ['error', ...BANNED.map(property => ({ property }))],
+        },
+    },
+    { files: ['tests/logic/**'], languageOptions: { globals: { test: 'readonly', expect: 'readonly' } } },
+];
