@@ -18,7 +18,13 @@ function Feed({ todayLevel }: { todayLevel: Level | undefined }): ReactNode {
     const [filter, setFilter] = useState<Filter>(todayLevel ?? 'all');
     return (
         <Page>
-            <Choices look="underlined" label="Load level" choices={FILTERS} value={filter} onChange={setFilter} />
+            <Choices<Filter>
+                look="underlined"
+                label="Load level"
+                choices={FILTERS}
+                value={filter}
+                onChange={setFilter}
+            />
             {todayLevel && <Text variant="caption" tone="secondary">{`Today’s load is ${todayLevel}.`}</Text>}
             {INSIGHTS.filter(({ loadLevels }) => filter === 'all' || loadLevels.includes(filter)).map(insight => (
                 <InsightCard key={insight.id} insight={insight} />

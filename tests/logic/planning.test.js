@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { selectDays, selectSuggestions } from '@entities/agenda/plan-selectors';
 import { threeDays } from '@entities/plan/day-frame';

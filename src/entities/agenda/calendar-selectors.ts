@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
 import { shorten } from '@shared/lib/text';

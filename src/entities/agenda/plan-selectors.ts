@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 
 import { isProAt } from '@entities/entitlement/entitlement';
 import { threeDays, type ThreeDays } from '@entities/plan/day-frame';
