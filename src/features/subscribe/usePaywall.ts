@@ -51,7 +51,7 @@ export function usePaywall(): Paywall {
             try {
                 if ((await request()) === 'pending') setNotice({ tone: 'tint', message: PENDING });
             } catch (error) {
-                setNotice({ tone: 'error', message: messageOf(error, 'That didn’t work. Try again.') });
+                setNotice({ tone: 'error', message: messageOf(error) });
             }
         });
 

@@ -9,7 +9,7 @@ export type Attempt = (work: Promise<unknown>, failure?: string) => Promise<void
 export function useAttempt(): Attempt {
     const show = useShowToast();
     return useCallback(
-        async (work, failure = 'That didn’t work. Try again.') => {
+        async (work, failure) => {
             try {
                 await work;
             } catch (error) {
