@@ -1,4 +1,5 @@
 const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
 
 const LAYERS = ['src/shared', 'src/entities', 'src/features', 'src/widgets', 'app'];
 const zones = LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1) }));
@@ -18,9 +19,10 @@ module.exports = [
         settings: { 'import/resolver': { typescript: true } },
         rules: {
             'import/no-restricted-paths': ['error', { zones }],
+            'import/no-cycle': ['error', { ignoreExternal: true }],
             'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Text', 'Alert'] }],
             'no-restricted-properties': ['error', ...BANNED.map(property => ({ property }))],
         },
     },
-    { files: ['tests/logic/**'], languageOptions: { globals: { test: 'readonly', expect: 'readonly' } } },
+    { files: ['tests/**', 'bench/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ];

@@ -28,12 +28,12 @@ function lookalikes(
     anchor: HideAnchor,
     events: readonly PlanEvent[],
     settled: Set<string>
-): string[] {
+): { key: string; seriesId: string }[] {
     return events.flatMap(event =>
         event.copies.flatMap(({ seriesId }) => {
             const key = `${hide.id} ${anchor.seriesId} ${seriesId} ${event.name}`;
             if (seriesId === null || settled.has(key)) return [];
-            if (seriesId === anchor.seriesId || hasTitle(anchor, event, hide.id)) return [key];
+            if (seriesId === anchor.seriesId || hasTitle(anchor, event, hide.id)) return [{ key, seriesId }];
             settled.add(key);
             return [];
         })
@@ -43,35 +43,32 @@ function lookalikes(
 /** Settles doubt about a hidden series by going back to the occurrence last seen, whose time is known for sure. */
 export async function lookUpSeries(
     agenda: Agenda,
-    listed: readonly CalendarEvent[],
+    events: readonly PlanEvent[],
     liveIds: string[],
     chosenIds: string[]
-): Promise<CalendarEvent[]> {
+): Promise<PlanEvent[]> {
     const hides = Object.values(agenda.store.get().saved.hides).filter(({ scope }) => scope === 'series');
     if (hides.length === 0) return [];
-    const { events } = prepareEvents(listed);
     const index = indexEvents(events);
-    const found: CalendarEvent[] = [];
+    const found: PlanEvent[] = [];
     for (const hide of hides) {
         for (const anchor of hide.anchors.filter(candidate => !sight(hide, candidate, index))) {
             const doubts = lookalikes(hide, anchor, events, agenda.settledLookups);
             if (doubts.length === 0) continue;
             const rows = await rowsAtAnchor(agenda, anchor, liveIds, chosenIds);
             const seen = sight(hide, anchor, indexEvents(prepareEvents(rows).events));
-            if (!seen) continue;
-            found.push(seen.row);
-            // An unchanged series proves the lookalikes to be strangers.
-            if (seen.row.seriesId === anchor.seriesId && hasTitle(anchor, seen.event, hide.id))
-                doubts.forEach(key => agenda.settledLookups.add(key));
+            if (seen) found.push(seen.event);
+            // The rest are strangers, or can't be shown not to be.
+            for (const { key, seriesId } of doubts) if (seriesId !== seen?.row.seriesId) agenda.settledLookups.add(key);
         }
     }
     return found;
 }
 
-export function followHides(saved: Saved, rows: readonly CalendarEvent[], liveIds: string[]): Saved {
+export function followHides(saved: Saved, events: readonly PlanEvent[], liveIds: string[]): Saved {
     const hides = Object.values(saved.hides);
     if (hides.length === 0) return saved;
-    const index = indexEvents(prepareEvents(rows).events);
+    const index = indexEvents(events);
     const live = new Set(liveIds);
     const changed = hides.map(hide => followHide(hide, index, live)).filter(hide => hide !== saved.hides[hide.id]);
     return changed.length > 0 ? put('hides', Object.fromEntries(changed.map(hide => [hide.id, hide])))(saved) : saved;

@@ -1,7 +1,8 @@
-import { isCalledOff, spanOf } from '@entities/plan/events';
+import { spanOf } from '@entities/plan/events';
 import { markerReader } from '@entities/plan/marker';
 import type { AppEventLink } from '@entities/plan/types';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
+import { isCalledOff } from '@shared/lib/calendar/rows';
 import { keepIfEqual } from '@shared/lib/collections';
 import type { Minute, Span } from '@shared/lib/time/minutes';
 

@@ -8,7 +8,7 @@ import { resolveRef, type CalendarRef } from './calendar-ref';
 import { selectChosenIds, selectLiveRefs, selectWritable } from './calendar-selectors';
 import { followHides, lookUpSeries } from './follow-hides';
 import { followLinks, lookUpLinks } from './follow-links';
-import { selectFrames } from './plan-selectors';
+import { selectEvents, selectFrames } from './plan-selectors';
 import { put, type Saved } from './saved';
 
 const READ_FAILED = 'Your calendar couldn’t be read.';
@@ -40,22 +40,21 @@ async function readEvents(agenda: Agenda, calendars: CalendarSource[]): Promise<
         keep: row => chosenIds.includes(row.calendarId) || markerOf(row) !== null,
     });
     const linked = await lookUpLinks(agenda, listed, window);
-    const seriesRows = await lookUpSeries(agenda, listed, liveIds, chosenIds);
     const rows = [...listed, ...linked.rows];
+    const reading = { ...window, calendarIds: chosenIds, rows, readAt: state.now };
+    const { events } = selectEvents({ ...state, reading });
+    const anchored = await lookUpSeries(agenda, events, liveIds, chosenIds);
+    const sighted = anchored.length > 0 ? [...events, ...anchored] : events;
     const liveRefs = selectLiveRefs(state);
 
+    agenda.store.set({ calendars, reading, readError: null });
     const saving = agenda.save(saved =>
         followHides(
             followLinks(followCalendars(saved, liveRefs), rows, linked.deletedRefs, state.now),
-            [...rows, ...seriesRows],
+            sighted,
             liveIds
         )
     );
-    agenda.store.set({
-        calendars,
-        reading: { ...window, calendarIds: chosenIds, rows, readAt: state.now },
-        readError: null,
-    });
     // All of it is worked out again from the calendar at the next read.
     await saving.catch(() => undefined);
 }

@@ -1,4 +1,5 @@
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
+import { isCalledOff } from '@shared/lib/calendar/rows';
 import { HOUR, lengthOf, MINUTE_MS, toMinute, utcMidnight, type Span } from '@shared/lib/time/minutes';
 
 import { categorize } from './category';
@@ -11,12 +12,6 @@ export interface PreparedEvents {
     /** Rows with an unreadable date, or an end before their start. */
     skipped: number;
 }
-
-// Outlook feeds cancel a meeting by renaming it.
-const CANCELLED_TITLE = /^\s*cancell?ed:/i;
-
-export const isCalledOff = (row: CalendarEvent): boolean =>
-    row.cancelled || row.declined || CANCELLED_TITLE.test(row.title);
 
 /** Whole minutes, rounded outward; null when the row's times make no sense. */
 export function spanOf(row: CalendarEvent): Span | null {

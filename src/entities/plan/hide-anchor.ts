@@ -1,3 +1,5 @@
+import { memoizeOne } from 'memoize-one';
+
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 import { pushTo } from '@shared/lib/collections';
 import { hashText } from '@shared/lib/hash';
@@ -47,7 +49,7 @@ export function anchorOf(sighting: Sighting, salt: string): HideAnchor {
     };
 }
 
-export function indexEvents(events: readonly PlanEvent[]): EventIndex {
+export const indexEvents = memoizeOne((events: readonly PlanEvent[]): EventIndex => {
     const index: EventIndex = { bySlot: new Map(), byId: new Map() };
     for (const event of events) {
         for (const row of event.copies) {
@@ -60,7 +62,7 @@ export function indexEvents(events: readonly PlanEvent[]): EventIndex {
         }
     }
     return index;
-}
+});
 
 export const hasTitle = (anchor: HideAnchor, event: PlanEvent, salt: string): boolean =>
     hashText(salt, event.name) === anchor.titleHash;
@@ -104,6 +106,11 @@ export function locate(anchor: HideAnchor, index: EventIndex, salt: string): Sig
         index.bySlot.get(anchor.slot)?.find(detached) ??
         twins[0]
     );
+}
+
+/** An edited occurrence has a title of its own and may be deleted alone, so a series is best known by an unedited one. */
+export function typicalRepeat(found: Sighting, index: EventIndex): Sighting {
+    return index.byId.get(found.row.seriesId ?? '')?.find(({ row }) => !row.edited) ?? found;
 }
 
 /** Any occurrence of the anchored series, for when the anchored one is not among these events. */

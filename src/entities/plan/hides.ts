@@ -6,6 +6,7 @@ import {
     indexEvents,
     locate,
     locateRepeat,
+    typicalRepeat,
     type EventIndex,
     type HideAnchor,
     type Sighting,
@@ -66,7 +67,7 @@ export function followHide(hide: HiddenEvent, index: EventIndex, liveCalendarIds
         // A copy mustn't take over the anchor of a calendar that is merely switched off.
         const isCopy =
             calendarId !== anchor.calendarId && liveCalendarIds.has(anchor.calendarId) && hide.anchors.length > 1;
-        return isCopy ? anchor : anchorOf(found, hide.id);
+        return isCopy ? anchor : anchorOf(hide.scope === 'series' ? typicalRepeat(found, index) : found, hide.id);
     });
     return keepIfEqual(hide, { ...hide, anchors });
 }

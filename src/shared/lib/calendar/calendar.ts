@@ -31,6 +31,8 @@ export interface CalendarEvent {
     cancelled: boolean;
     /** Null unless the event repeats. Differs from `id` for an occurrence edited on Android. */
     seriesId: string | null;
+    /** An occurrence that was changed apart from its series. */
+    edited: boolean;
     /** iOS only: where a repeating event's occurrence sat before any move. */
     originalStart: string | null;
     /** iOS only. */

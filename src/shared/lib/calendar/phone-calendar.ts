@@ -7,6 +7,7 @@ import { DAY, toDate } from '../time/minutes';
 import type { CalendarAccess, CalendarEvent, CalendarService, EventQuery, NewEvent } from './calendar';
 import { matchesQuery, refuseForeign, refuseTooMany, refuseUnwritable } from './guards';
 import { copyCalendar, copyEvent, isInvitation, readAttendance } from './phone-fields';
+import { isCalledOff } from './rows';
 
 const NOT_FOUND_CODES: unknown[] = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
 
@@ -58,7 +59,7 @@ export function createPhoneCalendar(
 
         for (const { native, event } of rows) {
             const owner = owners.get(event.calendarId);
-            if (event.cancelled || (event.allDay && !isInvitation(native, owner))) continue;
+            if (isCalledOff(event) || (event.allDay && !isInvitation(native, owner))) continue;
             // One malformed attendee can reject the call; the event still counts, by its title.
             const guests = await native.getAttendees().catch(() => []);
             Object.assign(event, readAttendance(native, guests, owner));

@@ -33,7 +33,8 @@ export function copyEvent(native: ExpoCalendarEvent | LegacyEvent, timeZone: str
     const { id, allDay, originalId, originalStartDate } = native;
     const time = (value: NativeDate, edge: 'start' | 'end'): string =>
         allDay ? allDayDate(isoText(value), edge, timeZone) : isoText(value);
-    const repeats = Boolean(originalId || native.recurrenceRule || native.isDetached);
+    const edited = Boolean(originalId || native.isDetached);
+    const repeats = edited || Boolean(native.recurrenceRule);
     return {
         id,
         calendarId: native.calendarId,
@@ -46,6 +47,7 @@ export function copyEvent(native: ExpoCalendarEvent | LegacyEvent, timeZone: str
         declined: false,
         cancelled: /^cancell?ed$/.test(native.status),
         seriesId: repeats ? (originalId ?? id) : null,
+        edited,
         originalStart: repeats && originalStartDate ? time(originalStartDate, 'start') : null,
         createdAt: isoText(native.creationDate) || null,
     };

@@ -1,4 +1,5 @@
 import type * as NotificationLibrary from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { toDate } from '../time/minutes';
 import type { Notifier, Reminder } from './notifier';
@@ -30,12 +31,14 @@ export function createPhoneNotifier(library: typeof NotificationLibrary): Notifi
         }),
     });
 
-    // Android 13 shows its permission dialog only once a channel exists. On iOS the call does nothing.
-    const createChannel = (): Promise<unknown> =>
-        library.setNotificationChannelAsync(CHANNEL_ID, {
+    // Android 13 shows its permission dialog only once a channel exists.
+    async function createChannel(): Promise<void> {
+        if (Platform.OS !== 'android') return;
+        await library.setNotificationChannelAsync(CHANNEL_ID, {
             name: 'Session reminders',
             importance: library.AndroidImportance.DEFAULT,
         });
+    }
 
     return {
         hasPermission: async () => isAllowed(await library.getPermissionsAsync()),

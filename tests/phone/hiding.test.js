@@ -1,0 +1,284 @@
+import { refresh } from '@entities/agenda/refresh';
+import { nextFreeStart } from '@features/book-break/draft';
+import { listHidden, lookUpHidden } from '@features/hide-event/hidden-list';
+import { allowBreaksDuring, hideEvent, unhide } from '@features/hide-event/hide';
+
+import { choose, days, feed, install, launch, pending, scores } from '../support/agenda';
+import { bridge, calendarApp, disk, IS_IOS, settings } from '../support/device';
+import { at, clockOf, during } from '../support/times';
+
+async function hide(agenda, title, { scope = 'one', day = 0 } = {}) {
+    const { events, dayLong, frame } = days(agenda)[day];
+    const event = [...events, ...dayLong].find(candidate => candidate.title === title);
+    const outcome = hideEvent(agenda, event, scope, frame.date);
+    await outcome.saving;
+    return outcome;
+}
+
+const installAndHide = async (title, options) => hide(await install(), title, options);
+const shownAfterRestart = async () => feed(await launch()).flat();
+const goToDay = day => jest.setSystemTime(at('07:00', day));
+const listed = async agenda => listHidden(agenda.store.get(), await lookUpHidden(agenda));
+
+describe('hiding', () => {
+    test('changes the plan at once, with no calendar call, and stores no title', async () => {
+        calendarApp.add('Secret call', '09:00-12:00');
+        const agenda = await install();
+        bridge.reset();
+        expect((await hide(agenda, 'Secret call')).message).toBe('Hidden. Score 45 → 0.');
+        expect(days(agenda)[0]).toMatchObject({ events: [], hiddenCount: 1, suggestions: [], breakdown: [] });
+        expect([...new Set(bridge.calls)]).toEqual(['sql']);
+        expect(disk.bytes().toString('latin1')).not.toMatch(/secret|example\.com|work/i);
+    });
+
+    test('says why when the score rises', async () => {
+        calendarApp.add('Admin', '08:00-10:30');
+        calendarApp.add('Lunch', '10:30-11:00');
+        calendarApp.add('Admin', '11:00-13:30');
+        expect((await installAndHide('Lunch')).message).toMatch(
+            /^Hidden\. Score 43 → 55\. It rose because one long run/
+        );
+    });
+
+    test('brings the event back when saving fails', async () => {
+        calendarApp.add('Call', '09:00-12:00');
+        const agenda = await install();
+        bridge.failEvery('sql');
+        await expect(hide(agenda, 'Call')).rejects.toThrow();
+        expect(scores(agenda)).toEqual([45, 0, 0]);
+    });
+
+    test('keeps the time closed to breaks until they are allowed during it', async () => {
+        calendarApp.add('Working hours', '08:00-13:00');
+        calendarApp.add('Call', '09:00-12:00');
+        const agenda = await install();
+        const { hideId } = await hide(agenda, 'Working hours');
+        const starts = () => pending(agenda).map(({ start }) => clockOf(start));
+        expect(starts()).toEqual(['13:00']);
+        expect(clockOf(nextFreeStart(agenda.store.get(), 5))).toBe('13:05');
+        await allowBreaksDuring(agenda, hideId, true);
+        expect(starts()).toEqual(['08:50', '12:00']);
+    });
+
+    test('covers copies on other calendars, but only that occurrence', async () => {
+        calendarApp.addSeries('Lunch', '12:00-13:00', [0, 1]);
+        calendarApp.addSeries('Lunch', '12:00-13:00', [0, 1], { calendarId: calendarApp.addCalendar('Home').id });
+        await installAndHide('Lunch');
+        expect(feed(await launch())).toEqual([[], ['12:00 Lunch'], []]);
+    });
+
+    test('unhiding all repeats leaves an occurrence that was hidden by itself', async () => {
+        calendarApp.addSeries('Lunch', '12:00-13:00', [0, 1, 2]);
+        const agenda = await install();
+        await hide(agenda, 'Lunch');
+        const { hideId } = await hide(agenda, 'Lunch', { scope: 'series', day: 1 });
+        expect(feed(agenda)).toEqual([[], [], []]);
+        await unhide(agenda, [hideId]);
+        expect(feed(agenda)).toEqual([[], ['12:00 Lunch'], ['12:00 Lunch']]);
+    });
+});
+
+describe('a hidden event stays hidden after', () => {
+    const EDITS = {
+        'a restart': () => undefined,
+        'a rename': row => calendarApp.edit(row, { title: `${row.title} again` }),
+        'a move': row => calendarApp.edit(row, { start: row.start + 3_600_000, end: row.end + 3_600_000 }),
+        'a move to another calendar': row => calendarApp.edit(row, { calendarId: calendarApp.calendars[1].id }),
+        'a resync': () => calendarApp.resync(),
+        'a change of zone': () => (settings.timeZone = 'Asia/Tokyo'),
+    };
+
+    beforeEach(() => calendarApp.addCalendar('Home'));
+
+    test.each(Object.keys(EDITS))('%s', async edit => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        calendarApp.add('Dentist', '14:00-15:00');
+        await installAndHide('Dentist');
+        EDITS[edit](row);
+        expect(await shownAfterRestart()).toEqual(['14:00 Dentist']);
+    });
+
+    test('all of those, one after another', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        for (const edit of [...Object.values(EDITS), ...Object.values(EDITS).reverse()]) {
+            edit(row);
+            expect(await shownAfterRestart()).toEqual([]);
+        }
+    });
+
+    test('a move out of the three days and back', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        calendarApp.edit(row, during('11:00-12:00', 9));
+        await launch();
+        calendarApp.edit(row, during('16:00-17:00', 1));
+        expect(await shownAfterRestart()).toEqual([]);
+    });
+
+    test('a move out of the three days, and the days catching up with it', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        calendarApp.edit(row, during('11:00-12:00', 9));
+        goToDay(5);
+        await launch();
+        goToDay(9);
+        expect(await shownAfterRestart()).toEqual([]);
+    });
+
+    test('its calendar is switched off, resynced and switched on', async () => {
+        calendarApp.add('Dentist', '09:00-10:00');
+        const agenda = await install();
+        await hide(agenda, 'Dentist');
+        await choose(agenda, 'Work', false);
+        calendarApp.resync();
+        await refresh(agenda);
+        await choose(agenda, 'Work', true);
+        expect(days(agenda)[0]).toMatchObject({ events: [], hiddenCount: 1 });
+    });
+
+    test('a change of zone, for an all-day event', async () => {
+        calendarApp.addAllDay('Birthday', 1);
+        await installAndHide('Birthday', { day: 1 });
+        settings.timeZone = 'America/Los_Angeles';
+        calendarApp.resync();
+        expect(await shownAfterRestart()).toEqual([]);
+    });
+
+    test.each([
+        ['is renamed', row => calendarApp.edit(row, { title: 'Team lunch' }), true],
+        ['is resynced', () => calendarApp.resync(), true],
+        // Android reports no original time for a moved occurrence.
+        ['is moved', row => calendarApp.edit(row, during('15:00-16:00')), IS_IOS],
+        ['is moved and given a new id', row => calendarApp.edit(row, { ...during('15:00-16:00'), id: 'new' }), IS_IOS],
+    ])('its occurrence of a series %s, where the phone allows', async (_, edit, kept) => {
+        const [today] = calendarApp.addSeries('Lunch', '12:00-13:00', [0, 1]);
+        await installAndHide('Lunch');
+        edit(today);
+        expect(feed(await launch())).toEqual([kept ? [] : ['15:00 Lunch'], ['12:00 Lunch'], []]);
+    });
+
+    test('a rename and a move at once, on iOS only', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        calendarApp.edit(row, { title: 'Doctor', ...during('15:00-16:00') });
+        expect(await shownAfterRestart()).toEqual(IS_IOS ? [] : ['15:00 Doctor']);
+    });
+});
+
+describe('a hide never catches', () => {
+    test.each([
+        ['another time and title', 'Call', '15:00-16:00'],
+        ['the same start but another title and length', 'Call', '09:00-11:00'],
+    ])('a new event that reuses the id, with %s', async (_, title, range) => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        calendarApp.remove(row);
+        calendarApp.add(title, range, { id: row.id });
+        expect(await shownAfterRestart()).toEqual([`${range.slice(0, 5)} ${title}`]);
+    });
+
+    test('an event that a resync gave the hidden one’s id', async () => {
+        const [first, second] = [calendarApp.add('Call', '09:00-10:00'), calendarApp.add('Call', '14:00-15:00')];
+        await installAndHide('Call');
+        [first.id, second.id] = [second.id, first.id];
+        expect(await shownAfterRestart()).toEqual(['14:00 Call']);
+    });
+
+    test.each([false, true])('next week’s event with the same title and time (after a resync: %s)', async resync => {
+        calendarApp.add('Dentist', '09:00-10:00');
+        calendarApp.add('Dentist', '09:00-10:00', { day: 7 });
+        calendarApp.addSeries('Lunch', '12:00-13:00', [0, 7]);
+        const agenda = await install();
+        await hide(agenda, 'Dentist');
+        await hide(agenda, 'Lunch');
+        if (resync) calendarApp.resync();
+        goToDay(7);
+        expect(await shownAfterRestart()).toEqual(['09:00 Dentist', '12:00 Lunch']);
+    });
+
+    test('another series with the same title', async () => {
+        calendarApp.addSeries('1:1', '09:00-09:30', [0, 7]);
+        calendarApp.addSeries('1:1', '15:00-15:30', [1, 4]);
+        await installAndHide('1:1', { scope: 'series' });
+        goToDay(3);
+        expect(await shownAfterRestart()).toEqual(['15:00 1:1']);
+    });
+});
+
+describe('all repeats stay hidden a week later, after', () => {
+    test.each([
+        ['no change', () => undefined],
+        ['a resync', () => calendarApp.resync()],
+        ['a rename of the series', rows => rows.forEach(row => (row.title = 'Break'))],
+        [
+            'a new time for the series',
+            rows => rows.forEach((row, week) => Object.assign(row, during('13:00-14:00', week * 7))),
+        ],
+        ['a rename of the occurrence that was hidden', rows => calendarApp.edit(rows[0], { title: 'Team lunch' })],
+        ['a move of one occurrence', rows => calendarApp.edit(rows[1], during('16:00-17:00', 7))],
+    ])('%s', async (_, edit) => {
+        const rows = calendarApp.addSeries('Lunch', '12:00-13:00', [0, 7, 14]);
+        await installAndHide('Lunch', { scope: 'series' });
+        edit(rows);
+        goToDay(7);
+        expect(await shownAfterRestart()).toEqual([]);
+        goToDay(14);
+        expect(await shownAfterRestart()).toEqual([]);
+    });
+
+    test('one occurrence is renamed, and later deleted', async () => {
+        const rows = calendarApp.addSeries('Lunch', '12:00-13:00', [0, 1, 7]);
+        await installAndHide('Lunch', { scope: 'series' });
+        calendarApp.edit(rows[0], { title: 'Team lunch' });
+        await launch();
+        calendarApp.remove(rows[0]);
+        goToDay(7);
+        expect(await shownAfterRestart()).toEqual([]);
+    });
+
+    test('they were hidden from an occurrence with its own title', async () => {
+        const rows = calendarApp.addSeries('Lunch', '12:00-13:00', [0, 7]);
+        calendarApp.edit(rows[0], { title: 'Team lunch' });
+        await installAndHide('Team lunch', { scope: 'series' });
+        goToDay(7);
+        expect(await shownAfterRestart()).toEqual([]);
+    });
+
+    test('and a lookalike costs one extra listing a launch, even when the series is gone', async () => {
+        const rows = calendarApp.addSeries('1:1', '09:00-09:30', [0]);
+        calendarApp.addSeries('1:1', '15:00-15:30', [4]);
+        await installAndHide('1:1', { scope: 'series' });
+        calendarApp.remove(...rows);
+        goToDay(3);
+        const agenda = await launch();
+        bridge.reset();
+        await refresh(agenda);
+        expect(bridge.count('listEvents')).toBe(1);
+    });
+});
+
+describe('the list of hidden events', () => {
+    test('looks up an event outside the three days, or on a calendar that is off', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        calendarApp.add('Gym', '11:00-12:00', { calendarId: calendarApp.addCalendar('Home').id });
+        const agenda = await install();
+        await hide(agenda, 'Dentist');
+        await hide(agenda, 'Gym');
+        calendarApp.edit(row, during('09:00-10:00', 9));
+        await choose(agenda, 'Home', false);
+        expect(await listed(agenda)).toMatchObject([
+            { event: { title: 'Gym' }, calendars: 'Home' },
+            { event: { title: 'Dentist' }, calendars: 'Work', when: { start: at('09:00', 9) / 60_000 } },
+        ]);
+    });
+
+    test('keeps an entry whose event is gone, and drops it once it is past', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        calendarApp.remove(row);
+        expect(await listed(await launch())).toMatchObject([{ event: undefined, calendars: 'Work' }]);
+        goToDay(1);
+        expect(await listed(await launch())).toEqual([]);
+    });
+});

@@ -1,0 +1,137 @@
+import { NativeModule } from 'expo-modules-core';
+
+import { codedError } from './bridge';
+import { IS_IOS } from './calendar-app';
+
+// The native module under expo-iap, as the App Store or Google Play.
+
+const PLANS = {
+    'pro.monthly': { price: '£3.99', unit: 'month', period: 'P1M' },
+    'pro.yearly': { price: '£29.99', unit: 'year', period: 'P1Y' },
+};
+const MONTH_MS = 30 * 86_400_000;
+let lastTransaction = 0;
+
+export const appStore = {
+    reset() {
+        Object.assign(appStore, {
+            purchases: [],
+            /** Bought on another install. iOS shows them after a sync; Google Play always does. */
+            elsewhere: [],
+            /** Also `cancelled`, `pending` or `refused`. */
+            nextPurchase: 'purchased',
+            offline: false,
+            productsMissing: false,
+            /** Android reports a failed acknowledgement as `false`, which the library ignores. */
+            acknowledgeFails: false,
+            /** iOS can list no active subscription just after launch. */
+            activeListEmpty: false,
+            graceEnd: null,
+            boughtOffers: [],
+            syncs: 0,
+        });
+    },
+
+    purchaseOf(productId, fields) {
+        const id = `transaction-${++lastTransaction}`;
+        const common = { id, productId, transactionDate: Date.now(), quantity: 1, isAutoRenewing: true };
+        const own = IS_IOS
+            ? { store: 'apple', transactionId: id, expirationDateIOS: Date.now() + MONTH_MS }
+            : { store: 'google', purchaseToken: `token-${id}`, isAcknowledgedAndroid: false };
+        return { ...common, ...own, purchaseState: 'purchased', ...fields };
+    },
+
+    subscribe(fields) {
+        appStore.purchases.push(appStore.purchaseOf('pro.monthly', fields));
+    },
+};
+
+function productOf(id) {
+    const { price, unit, period } = PLANS[id];
+    if (IS_IOS)
+        return {
+            id,
+            platform: 'ios',
+            displayPrice: price,
+            subscriptionPeriodUnitIOS: unit,
+            subscriptionPeriodNumberIOS: '1',
+        };
+    const full = { formattedPrice: price, billingPeriod: period };
+    const offer = (name, ...pricingPhaseList) => ({
+        offerTokenAndroid: `${id} ${name}`,
+        pricingPhasesAndroid: { pricingPhaseList },
+    });
+    const subscriptionOffers = [
+        offer('trial', { formattedPrice: 'Free', billingPeriod: 'P1W' }, full),
+        offer('base', full),
+    ];
+    return { id, platform: 'android', displayPrice: 'Free', subscriptionOffers };
+}
+
+const online =
+    work =>
+    async (...args) => {
+        if (appStore.offline) throw codedError('network-error');
+        return work(...args);
+    };
+
+const owned = () => (IS_IOS ? appStore.purchases : [...appStore.purchases, ...appStore.elsewhere]);
+const isCurrent = ({ expirationDateIOS }) => !IS_IOS || expirationDateIOS > Date.now();
+
+/** A failure arrives by listener and by rejection. */
+function failPurchase(code) {
+    ExpoIap.emit('purchase-error', { code, message: code });
+    throw codedError(code);
+}
+
+function requestPurchase(request) {
+    const productId = IS_IOS ? request.request.apple.sku : request.skus[0];
+    const { nextPurchase } = appStore;
+    if (request.type !== 'subs') failPurchase('developer-error');
+    if (nextPurchase === 'cancelled') failPurchase('user-cancelled');
+    if (nextPurchase === 'refused') failPurchase('purchase-error');
+    if (nextPurchase === 'pending' && IS_IOS) failPurchase('deferred-payment');
+    if (!IS_IOS && owned().some(purchase => purchase.productId === productId)) failPurchase('already-owned');
+    if (!IS_IOS) appStore.boughtOffers.push(request.subscriptionOffers[0]?.offerToken ?? `${productId} trial`);
+    const purchase = appStore.purchaseOf(productId, { purchaseState: nextPurchase });
+    appStore.purchases.push(purchase);
+    ExpoIap.emit('purchase-updated', { ...purchase });
+    return [];
+}
+
+function finish(matches) {
+    if (appStore.acknowledgeFails) return false;
+    Object.assign(owned().find(matches), { finished: true }, !IS_IOS && { isAcknowledgedAndroid: true });
+    return true;
+}
+
+export const ExpoIap = Object.assign(new NativeModule(), {
+    initConnection: online(() => true),
+    fetchProducts: online((...args) => {
+        const [type, skus] = IS_IOS ? [args[0].type, args[0].skus] : args;
+        return type === 'subs' && !appStore.productsMissing ? skus.filter(id => PLANS[id]).map(productOf) : [];
+    }),
+    requestPurchase: online(requestPurchase),
+    finishTransaction: online(({ id }) => finish(purchase => purchase.id === id)),
+    acknowledgePurchaseAndroid: online(token => finish(purchase => purchase.purchaseToken === token)),
+    getAvailableItems: online(() =>
+        owned()
+            .filter(isCurrent)
+            .map(purchase => ({ ...purchase }))
+    ),
+    getActiveSubscriptions: online(() =>
+        owned()
+            .filter(({ purchaseState }) => purchaseState === 'purchased' && !appStore.activeListEmpty)
+            .map(purchase => ({
+                productId: purchase.productId,
+                isActive: isCurrent(purchase),
+                expirationDateIOS: purchase.expirationDateIOS,
+                renewalInfoIOS: IS_IOS ? { gracePeriodExpirationDate: appStore.graceEnd } : undefined,
+            }))
+    ),
+    syncIOS: online(() => {
+        appStore.syncs++;
+        appStore.purchases.push(...appStore.elsewhere.splice(0));
+        return true;
+    }),
+});
