@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 
-const { launchOptions } = require('./tests/browser/chromium');
-const { PREVIEW_URL } = require('./tests/browser/serve');
+const { launchOptions } = require('./tests/browser/support/chromium');
+const { PREVIEW_URL } = require('./tests/browser/support/serve');
 
 module.exports = defineConfig({
     testDir: 'tests/browser',
@@ -19,5 +19,9 @@ module.exports = defineConfig({
         reducedMotion: 'reduce',
         actionTimeout: 15_000,
     },
-    webServer: { command: 'node tests/browser/serve.js', url: PREVIEW_URL, reuseExistingServer: !process.env.CI },
+    webServer: {
+        command: 'node tests/browser/support/serve.js',
+        url: PREVIEW_URL,
+        reuseExistingServer: !process.env.CI,
+    },
 });

@@ -11,6 +11,7 @@ import { Button } from '@shared/ui/button';
 import { layout } from '@shared/ui/layout';
 import { Notice } from '@shared/ui/notice';
 import { Screen } from '@shared/ui/screen';
+import { useLargeText } from '@shared/ui/text-scale';
 import { PlanPage } from '@widgets/calendars/PlanPage';
 import { SuggestionList } from '@widgets/suggestions/SuggestionList';
 
@@ -27,23 +28,28 @@ export function SuggestionsScreen(): ReactNode {
     const toggle = (id: string): void =>
         setCheckedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
     const cannotAccept = busy || obstacle !== null;
+    const noneChecked = checked.length === 0;
+    // Three enlarged buttons would leave little of the list, so two wait until they apply.
+    const cramped = useLargeText();
+    const hasActions = open && pending.length > 0;
 
     const actions = (
         <View style={layout.wrap}>
-            {checked.length > 0 && (
+            {!(cramped && noneChecked) && (
                 <>
                     <Button
                         small
                         variant="outline"
                         label="Dismiss"
-                        disabled={busy}
+                        disabled={busy || noneChecked}
                         onPress={() => dismiss(checked)}
                         style={GROW}
                     />
                     <Button
                         small
+                        variant={noneChecked ? 'outline' : 'primary'}
                         label="Accept Selected"
-                        disabled={cannotAccept}
+                        disabled={cannotAccept || noneChecked}
                         onPress={() => accept(checked)}
                         style={GROW}
                     />
@@ -51,7 +57,7 @@ export function SuggestionsScreen(): ReactNode {
             )}
             <Button
                 small
-                variant={checked.length > 0 ? 'outline' : 'primary'}
+                variant={noneChecked ? 'primary' : 'outline'}
                 label="Accept All"
                 disabled={cannotAccept}
                 onPress={() => accept(pending)}
@@ -60,7 +66,7 @@ export function SuggestionsScreen(): ReactNode {
         </View>
     );
     return (
-        <Screen title="Suggestions" floating={<AddBreakButton />} footer={open && pending.length > 0 && actions}>
+        <Screen title="Suggestions" floating={!hasActions && <AddBreakButton />} footer={hasActions && actions}>
             <Gated feature={FEATURE}>
                 <PlanPage>
                     {obstacle && <Notice tone="warning" message={obstacle} />}

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -12,6 +12,8 @@ import { appStore } from './device';
 // Drives the whole app through its screens, on the phone services.
 
 const appStateListeners = new Set();
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 beforeEach(() => {
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {

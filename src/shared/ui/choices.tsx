@@ -36,7 +36,9 @@ export function Choices<Value extends string>({
                 const on = choice.value === value;
                 const ink = on ? 'background' : 'text';
                 const style =
-                    look === 'chips' ? [styles.chip, { backgroundColor: on ? text : paper }] : layout.centered;
+                    look === 'chips'
+                        ? [styles.chip, { backgroundColor: on ? text : paper }]
+                        : [layout.centered, styles.word];
                 return (
                     <Tappable
                         key={choice.value}
@@ -52,7 +54,7 @@ export function Choices<Value extends string>({
                             </Text>
                         ) : (
                             <View style={[styles.underline, { borderColor: on ? text : 'transparent' }]}>
-                                <Text variant="strong" tone={on ? 'text' : 'secondary'}>
+                                <Text variant="label" tone={on ? 'text' : 'secondary'}>
                                     {choice.label}
                                 </Text>
                             </View>
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
         paddingVertical: SPACE.xs,
         borderRadius: RADIUS.tile,
     },
-    words: { columnGap: SPACE.md, rowGap: 0 },
+    words: { gap: 0 },
+    word: { flexGrow: 1, paddingHorizontal: SPACE.xs },
     underline: { borderBottomWidth: 2, paddingBottom: 2 },
 });

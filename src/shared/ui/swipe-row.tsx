@@ -11,6 +11,7 @@ import { PRESS_SPRING, SPACE } from './theme';
 const STARTS_AT = 10;
 const OPAQUE_AT = 80;
 const COMMITS_AT = 120;
+const CLICK_FOLLOWS_MS = 250;
 
 interface Props {
     icon: IconName;
@@ -24,6 +25,7 @@ interface Props {
 /** A long swipe to the left commits; a short one springs back. */
 export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): ReactNode {
     const offset = useSharedValue(0);
+    const releasedAt = useSharedValue(0);
     const swipe = useMemo(
         () =>
             Gesture.Pan()
@@ -32,10 +34,11 @@ export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): Rea
                 .failOffsetY([-STARTS_AT, STARTS_AT])
                 .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
                 .onEnd(({ translationX }, completed) => {
+                    releasedAt.set(Date.now());
                     if (completed && translationX < -COMMITS_AT) scheduleOnRN(onSwipe);
                     offset.set(withSpring(0, { ...PRESS_SPRING, overshootClamping: true }));
                 }),
-        [offset, onSwipe, testID]
+        [offset, releasedAt, onSwipe, testID]
     );
     const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
     const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / OPAQUE_AT) }));
@@ -46,7 +49,9 @@ export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): Rea
                 <Text variant="small">{label}</Text>
             </Animated.View>
             <GestureDetector gesture={swipe} touchAction="pan-y">
-                <Animated.View style={slide}>{children(() => offset.get() < -1)}</Animated.View>
+                <Animated.View style={slide}>
+                    {children(() => Math.abs(Date.now() - releasedAt.get()) < CLICK_FOLLOWS_MS)}
+                </Animated.View>
             </GestureDetector>
         </View>
     );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { pulse } from '../lib/haptics';
@@ -15,20 +15,31 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
     children: ReactNode;
 }
 
+/** In a browser, Space presses only a button by itself; checkboxes, switches and tabs need it too. */
+const pressOnSpace = (press: () => void): object => ({
+    onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        if (!event.repeat) press();
+    },
+});
+
 /** Anything that can be pressed: a thumb-sized target that springs and gives a haptic. */
 export function Tappable({ onPress, haptic = 'light', style, disabled, ...props }: Props): ReactNode {
     const scale = useSharedValue(1);
     const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    const press = (): void => {
+        pulse(haptic);
+        onPress();
+    };
     return (
         <SpringPressable
+            {...(Platform.OS === 'web' && props.role && !disabled && pressOnSpace(press))}
             role="button"
             disabled={disabled}
             onPressIn={() => scale.set(withSpring(0.97, PRESS_SPRING))}
             onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
-            onPress={() => {
-                pulse(haptic);
-                onPress();
-            }}
+            onPress={press}
             style={[TARGET, style, disabled && { opacity: 0.3 }, springStyle]}
             {...props}
         />

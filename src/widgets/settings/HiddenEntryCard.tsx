@@ -31,7 +31,9 @@ export function HiddenEntryCard({ entry: { hide, event, when, calendars }, searc
         <ListGroup>
             <View style={[layout.wrap, { padding: SPACE.lg }]}>
                 <View accessible style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
-                    <Text variant="strong">{title}</Text>
+                    <Text variant="strong" numberOfLines={3}>
+                        {title}
+                    </Text>
                     <Text variant="caption" tone="secondary">
                         {`${event ? time : `Last seen: ${time}`}\n${calendars} · ${hide.scope === 'series' ? 'all repeats' : 'this one only'}`}
                     </Text>

@@ -1,0 +1,81 @@
+const { expect } = require('@playwright/test');
+
+const at = (clock, day = 0) => `2027-02-${String(9 + day).padStart(2, '0')}T${clock.padStart(5, '0')}:00Z`;
+
+let lastId = 0;
+
+function event(title, range, { day, ...fields } = {}) {
+    const [start, end] = range.split('-').map(clock => at(clock, day));
+    return { id: `${++lastId}`, calendarId: 'work', title, start, end, ...fields };
+}
+
+const scenarioOf = (events, now = '07:00') => ({
+    timeZone: 'Europe/London',
+    now: at(now),
+    calendars: [{ id: 'work', title: 'Work' }],
+    events,
+});
+
+/** Opens the preview as a subscriber, on a scenario. A reload keeps what happened since. */
+async function open(page, scenario) {
+    await page.addInitScript(
+        text => localStorage.length || localStorage.setItem('preview.scenario', text),
+        JSON.stringify(scenario)
+    );
+    await page.goto('./');
+    await page.getByRole('heading', { name: 'today.' }).waitFor();
+}
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+async function press(page, ...names) {
+    for (const name of names) await button(page, name).first().click();
+}
+
+/** Opens the preview as a fresh install on the sample calendar, and goes through onboarding. */
+async function onboard(page) {
+    await page.goto('./');
+    await press(page, 'Next', 'Next', 'Connect Calendar', 'Continue');
+}
+
+const setStandIn = (page, name, change) =>
+    page.evaluate(([standIn, state]) => window.preview[standIn].state.set(state), [name, change]);
+
+const calendarTitles = page =>
+    page.evaluate(() => window.preview.calendar.state.get().events.map(({ title }) => title));
+
+async function swipe(page, row, distance) {
+    const { x, y, width } = await row.boundingBox();
+    await page.mouse.move(x + width - 20, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x + width - 20 - distance, y + 20, { steps: 12 });
+    await page.mouse.up();
+}
+
+/** Every byte of the database's files, as text. */
+const storedText = page =>
+    page.evaluate(async () => {
+        async function read(entry) {
+            if (entry.kind === 'file') return (await entry.getFile()).text();
+            return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).join('');
+        }
+        return read(await navigator.storage.getDirectory());
+    });
+
+const expectStored = (page, text) => expect.poll(async () => (await storedText(page)).includes(text)).toBe(true);
+
+module.exports = {
+    button,
+    calendarTitles,
+    event,
+    expectStored,
+    onboard,
+    open,
+    openTab,
+    press,
+    scenarioOf,
+    setStandIn,
+    storedText,
+    swipe,
+};

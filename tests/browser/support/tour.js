@@ -1,0 +1,85 @@
+const { button, openTab, press, setStandIn } = require('./preview');
+
+const pressRole = (page, role, name) => page.getByRole(role, { name }).first().click();
+
+async function scrollTo(page, target) {
+    while ((await target.count()) === 0) {
+        await page.getByTestId('timeline').evaluate(list => (list.scrollTop += 300));
+        await page.waitForTimeout(50);
+    }
+    await target.first().scrollIntoViewIfNeeded();
+}
+
+/** A new user's whole journey on the sample calendar. `visit` is given each screen's name while it shows. */
+async function tour(page, visit) {
+    const reach = async (name, landmark) => {
+        await page.getByText(landmark).filter({ visible: true }).first().waitFor();
+        await visit(name);
+    };
+    await page.clock.setSystemTime(new Date('2027-02-09T10:20:00Z'));
+    await page.goto('./');
+    await reach('onboarding', 'Next');
+    await press(page, 'Next');
+    await reach('onboarding-breaks', 'Next');
+    await press(page, 'Next');
+    await reach('onboarding-privacy', 'Connect Calendar');
+    await press(page, 'Connect Calendar');
+    await reach('picker', 'Team holidays');
+    await press(page, 'Continue');
+    await reach('today-free', 'See it with Pro');
+    await press(page, 'Tomorrow is part of Pro.');
+    await reach('paywall', 'every year');
+    await press(page, 'Subscribe');
+    await reach('day', 'Why this score');
+    await scrollTo(page, button(page, /^Lunch/));
+    await reach('timeline', 'Lunch');
+    await press(page, /^Lunch/);
+    await reach('event', 'Hide All Repeats');
+    await press(page, 'Hide');
+    await reach('hidden-toast', 'Undo');
+    await press(page, 'Back');
+    if (await button(page, 'Close message').isVisible()) await press(page, 'Close message');
+    await reach('today', '1 hidden');
+
+    await openTab(page, 'Settings');
+    await pressRole(page, 'switch', 'Reminder before sessions');
+    await openTab(page, 'Suggestions');
+    await pressRole(page, 'checkbox', 'Breathing reset');
+    await reach('suggestions', 'Accept Selected');
+    await press(page, 'Accept Selected', 'Close message');
+    await openTab(page, 'Today');
+    await press(page, 'Add a break');
+    await reach('add', 'Load tag');
+    await press(page, 'Close');
+
+    await openTab(page, 'Library');
+    await reach('library', 'Box breathing');
+    await press(page, /^4-7-8/);
+    await reach('session', 'Pattern');
+    await press(page, 'Start');
+    await reach('player', 'Pause');
+    await press(page, 'End', 'Back');
+    await openTab(page, 'Insights');
+    await reach('insights', 'Today’s load is');
+
+    await openTab(page, 'Settings');
+    await reach('settings', 'Restore Purchases');
+    await press(page, 'Hidden Events');
+    await reach('hidden', 'Allow breaks during it');
+    await press(page, 'Back', /^Default Write Calendar/);
+    await reach('write-calendar', 'are added here');
+    await press(page, 'Back', 'Reset Local Data');
+    await reach('reset', 'Cancel');
+    await press(page, 'Cancel');
+
+    await setStandIn(page, 'calendar', { failReads: true });
+    await page.reload();
+    await reach('read-failed', 'No plan to show yet');
+    await setStandIn(page, 'calendar', { access: 'denied' });
+    await press(page, 'Try Again');
+    await reach('no-access', 'Open Settings');
+    await press(page, 'Controls');
+    await reach('controls', 'Store offline');
+}
+
+module.exports = { scrollTo, tour };
