@@ -62,3 +62,11 @@ test('a short drag neither hides an event nor opens it', async ({ page }) => {
     await press(page, 'Back');
     await expect(button(page, /^Today: light load, score 10 /)).toBeVisible();
 });
+
+test('a day of 300 events draws only the rows in view, and scrolls to its last', async ({ page }) => {
+    const events = Array.from({ length: 299 }, (_, i) => event(`Call ${i}`, `${8 + (i % 10)}:00-${8 + (i % 10)}:45`));
+    await open(page, scenarioOf([...events, event('Last one', '21:00-22:00')]));
+    await press(page, /^Today: .* 300 events/);
+    await scrollTo(page, button(page, /^Last one/));
+    expect(await button(page, /^Call/).count()).toBeLessThan(100);
+});

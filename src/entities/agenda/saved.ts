@@ -5,7 +5,7 @@ import type { Minute } from '@shared/lib/time/minutes';
 
 import type { CalendarRef } from './calendar-ref';
 
-export interface Settings {
+interface Settings {
     selectedCalendars: CalendarRef[];
     defaultWriteCalendar: CalendarRef | null;
     remindersOn: boolean;

@@ -22,7 +22,7 @@ export interface DayScore {
     workLevel: Level;
 }
 
-export const levelOf = (score: number): Level => (score >= 70 ? 'high' : score >= 40 ? 'medium' : 'light');
+const levelOf = (score: number): Level => (score >= 70 ? 'high' : score >= 40 ? 'medium' : 'light');
 
 const roundedPoints = (tenths: number): number => Math.floor((tenths + TENTHS_PER_POINT / 2) / TENTHS_PER_POINT);
 

@@ -1,34 +1,38 @@
-import { lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
+import { DAY, lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
 
 /** Anything shorter is neither a free gap nor a pause that ends a run. */
 const SHORTEST_GAP = 10;
 
-/** The minutes of `within` that the spans cover, merged and in order. A table by start minute does away with sorting. */
+// Scratch space for `coverOf`, with room for any day. Allocating it would cost more than a small day's work.
+const reach = new Uint16Array(2 * DAY);
+const starts = new Uint16Array(2 * DAY);
+
+/**
+ * The minutes of `within`, a day at most, that the spans cover: merged and in order.
+ * Only the furthest reach from each start minute matters, so no more than a day's minutes are ever sorted.
+ */
 export function coverOf(spans: readonly Span[], within: Span): Span[] {
-    if (spans.length === 0) return [];
     const origin = within.start;
     const size = within.end - origin;
-    const reach = new Uint16Array(size);
-    let first = size;
-    let last = -1;
+    let count = 0;
     for (let i = 0; i < spans.length; i++) {
         const span = spans[i]!;
         const start = Math.max(span.start - origin, 0);
         const end = Math.min(span.end - origin, size);
         if (start >= end || end <= reach[start]!) continue;
+        if (reach[start] === 0) starts[count++] = start;
         reach[start] = end;
-        if (start < first) first = start;
-        if (start > last) last = start;
     }
+    if (count > 1) starts.subarray(0, count).sort();
 
     const cover: Span[] = [];
     let current: Span | undefined;
-    for (let minute = first; minute <= last; minute++) {
-        const end = reach[minute]!;
-        if (end === 0) continue;
-        if (!current || origin + minute > current.end)
-            cover.push((current = { start: origin + minute, end: origin + end }));
-        else if (origin + end > current.end) current.end = origin + end;
+    for (let i = 0; i < count; i++) {
+        const start = origin + starts[i]!;
+        const end = origin + reach[starts[i]!]!;
+        reach[starts[i]!] = 0;
+        if (!current || start > current.end) cover.push((current = { start, end }));
+        else if (end > current.end) current.end = end;
     }
     return cover;
 }

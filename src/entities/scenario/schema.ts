@@ -26,6 +26,10 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 const id = z.union([z.string(), z.number()], { error: 'expected text' }).transform(value => String(value).trim());
+const count = z.preprocess(
+    value => (typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? Number(value) : value),
+    z.int().min(0)
+);
 const flag = z.boolean().nullish();
 
 const schema = z.object({
@@ -40,7 +44,7 @@ const schema = z.object({
             title: z.string().nullish(),
             start: z.string(),
             end: z.string(),
-            attendees: z.int().min(0).nullish(),
+            attendees: count.nullish(),
             allDay: flag,
             recurring: flag,
             declined: flag,

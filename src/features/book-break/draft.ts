@@ -24,7 +24,7 @@ export type DraftErrors = Partial<Record<'start' | 'minutes' | 'calendarId', str
 
 const spanOf = ({ start, minutes }: Draft): Span => ({ start, end: start + minutes });
 
-export function checkDraft({ start, minutes, calendarId }: Draft, state: AgendaState): DraftErrors {
+function checkDraft({ start, minutes, calendarId }: Draft, state: AgendaState): DraftErrors {
     const { min, max } = LENGTH_LIMITS;
     const errors: DraftErrors = {};
     if (start <= state.now) errors.start = 'Pick a start time in the future.';

@@ -1,7 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+    ReduceMotion,
+    useAnimatedStyle,
+    useSharedValue,
+    withSpring,
+    withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, type IconName } from './icon';
@@ -25,7 +31,7 @@ interface Props {
 /** A long swipe to the left commits; a short one springs back. */
 export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): ReactNode {
     const offset = useSharedValue(0);
-    const releasedAt = useSharedValue(0);
+    const justDragged = useSharedValue(0);
     const swipe = useMemo(
         () =>
             Gesture.Pan()
@@ -34,11 +40,12 @@ export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): Rea
                 .failOffsetY([-STARTS_AT, STARTS_AT])
                 .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
                 .onEnd(({ translationX }, completed) => {
-                    releasedAt.set(Date.now());
+                    justDragged.set(1);
+                    justDragged.set(withTiming(0, { duration: CLICK_FOLLOWS_MS, reduceMotion: ReduceMotion.Never }));
                     if (completed && translationX < -COMMITS_AT) scheduleOnRN(onSwipe);
                     offset.set(withSpring(0, { ...PRESS_SPRING, overshootClamping: true }));
                 }),
-        [offset, releasedAt, onSwipe, testID]
+        [offset, justDragged, onSwipe, testID]
     );
     const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
     const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / OPAQUE_AT) }));
@@ -49,9 +56,7 @@ export function SwipeRow({ icon, label, onSwipe, testID, children }: Props): Rea
                 <Text variant="small">{label}</Text>
             </Animated.View>
             <GestureDetector gesture={swipe} touchAction="pan-y">
-                <Animated.View style={slide}>
-                    {children(() => Math.abs(Date.now() - releasedAt.get()) < CLICK_FOLLOWS_MS)}
-                </Animated.View>
+                <Animated.View style={slide}>{children(() => justDragged.get() > 0)}</Animated.View>
             </GestureDetector>
         </View>
     );

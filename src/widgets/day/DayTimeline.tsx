@@ -80,6 +80,7 @@ export function DayTimeline({ day }: { day: DayPlan }): ReactNode {
                 testID="timeline"
                 data={rows}
                 renderItem={renderRow}
+                initialNumToRender={7}
                 windowSize={5}
                 contentContainerStyle={[layout.page, { gap: 0 }]}
                 ListHeaderComponent={<DaySummary day={day} now={now} formatTime={formatTime} />}

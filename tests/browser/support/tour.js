@@ -2,12 +2,13 @@ const { button, openTab, press, setStandIn } = require('./preview');
 
 const pressRole = (page, role, name) => page.getByRole(role, { name }).first().click();
 
+/** The timeline draws only the rows near the view, so it is scrolled as a person would scroll it. */
 async function scrollTo(page, target) {
-    while ((await target.count()) === 0) {
+    const isInView = rows => rows.some(row => row.getBoundingClientRect().bottom < innerHeight - 100);
+    while (!(await target.evaluateAll(isInView))) {
         await page.getByTestId('timeline').evaluate(list => (list.scrollTop += 300));
         await page.waitForTimeout(50);
     }
-    await target.first().scrollIntoViewIfNeeded();
 }
 
 /** A new user's whole journey on the sample calendar. `visit` is given each screen's name while it shows. */

@@ -5,9 +5,9 @@ const { at } = require('../times');
 const { bridge } = require('./bridge');
 const { calendarApp } = require('./calendar-app');
 const { CalendarNext, LegacyCalendar } = require('./native-calendar');
-const { notificationCenter, ...notificationModules } = require('./native-notifications');
+const { notificationCenter, notificationModules } = require('./native-notifications');
 const { appStore, ExpoIap } = require('./native-store');
-const { settings, ...systemModules } = require('./settings');
+const { settings, systemModules } = require('./settings');
 const { disk } = require('./sqlite');
 
 const modules = {
@@ -16,7 +16,6 @@ const modules = {
     ExpoIap,
     // Absent, as in a development or release build.
     ExpoGo: null,
-    ExpoNotificationChannelGroupManager: {},
     ...notificationModules,
     ...systemModules,
 };

@@ -40,7 +40,7 @@ const permission = () => ({
     granted: !IS_IOS || notificationCenter.status === 'granted',
 });
 
-export const ExpoNotificationPermissionsModule = {
+const ExpoNotificationPermissionsModule = {
     getPermissionsAsync: async () => permission(),
     async requestPermissionsAsync() {
         const canAsk = notificationCenter.status === 'undetermined' && (IS_IOS || notificationCenter.channels.size > 0);
@@ -49,11 +49,11 @@ export const ExpoNotificationPermissionsModule = {
     },
 };
 
-export const ExpoNotificationChannelManager = {
+const ExpoNotificationChannelManager = {
     setNotificationChannelAsync: async id => void notificationCenter.channels.add(id),
 };
 
-export const ExpoNotificationScheduler = {
+const ExpoNotificationScheduler = {
     async scheduleNotificationAsync(identifier, content, trigger) {
         const past = trigger?.timestamp <= Date.now();
         if (notificationCenter.failing || (past && IS_IOS)) throw codedError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
@@ -66,8 +66,16 @@ export const ExpoNotificationScheduler = {
         [...notificationCenter.pending.values()].filter(({ trigger }) => trigger.timestamp > Date.now()).map(requestOf),
 };
 
-export const ExpoNotificationsEmitter = Object.assign(new NativeModule(), {
+const ExpoNotificationsEmitter = Object.assign(new NativeModule(), {
     __expo_module_name__: 'ExpoNotificationsEmitter',
     getLastNotificationResponse: () => notificationCenter.lastResponse,
     clearLastNotificationResponse: () => (notificationCenter.lastResponse = null),
 });
+
+export const notificationModules = {
+    ExpoNotificationPermissionsModule,
+    ExpoNotificationChannelManager,
+    ExpoNotificationScheduler,
+    ExpoNotificationsEmitter,
+    ExpoNotificationChannelGroupManager: {},
+};

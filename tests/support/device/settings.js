@@ -5,14 +5,16 @@ export const settings = {
     },
 };
 
-export const ExpoLocalization = {
+const ExpoLocalization = {
     getLocales: () => [],
     getCalendars: () => [{ timeZone: settings.timeZone, uses24hourClock: settings.uses24Hour }],
 };
 
-export const ExpoHaptics = { impactAsync: async style => void settings.pulses.push({ style, at: Date.now() }) };
+const ExpoHaptics = { impactAsync: async style => void settings.pulses.push({ style, at: Date.now() }) };
 
-export const ExpoKeepAwake = {
+const ExpoKeepAwake = {
     activate: async tag => void settings.keptAwake.add(tag),
     deactivate: async tag => void settings.keptAwake.delete(tag),
 };
+
+export const systemModules = { ExpoLocalization, ExpoHaptics, ExpoKeepAwake };
