@@ -48,3 +48,10 @@ test('the keyboard can hide an event, tick a suggestion and flip a switch', asyn
         await expect(page.getByRole(role).first()).toBeChecked();
     }
 });
+
+test('the library’s filters fit on one line at 320 points', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await open(page, scenarioOf([]));
+    await openTab(page, 'Library');
+    expect((await page.getByRole('radiogroup').boundingBox()).height).toBe(44);
+});

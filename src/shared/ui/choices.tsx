@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { useLargeText } from './text-scale';
 import { RADIUS, SPACE, usePalette } from './theme';
 
 export interface Choice<Value> {
@@ -30,8 +31,13 @@ export function Choices<Value extends string>({
     look = 'chips',
 }: Props<Value>): ReactNode {
     const { text, paper } = usePalette();
+    const spacious = useLargeText();
     return (
-        <View role="radiogroup" aria-label={label} style={[layout.wrap, look === 'underlined' && styles.words]}>
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={[layout.wrap, look === 'underlined' && !spacious && styles.words]}
+        >
             {choices.map(choice => {
                 const on = choice.value === value;
                 const ink = on ? 'background' : 'text';
@@ -77,6 +83,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.tile,
     },
     words: { gap: 0 },
-    word: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+    word: { flexGrow: 1, paddingHorizontal: 2 },
     underline: { borderBottomWidth: 2, paddingBottom: 2 },
 });

@@ -93,10 +93,12 @@ function requestPurchase(request) {
     if (nextPurchase === 'pending' && IS_IOS) failPurchase('deferred-payment');
     if (!IS_IOS && owned().some(purchase => purchase.productId === productId)) failPurchase('already-owned');
     if (!IS_IOS) appStore.boughtOffers.push(request.subscriptionOffers[0]?.offerToken ?? `${productId} trial`);
-    const purchase = appStore.purchaseOf(productId, { purchaseState: nextPurchase });
-    appStore.purchases.push(purchase);
+    // StoreKit may answer a second purchase with the first transaction, which the library's listener then drops.
+    const current = owned().find(other => other.productId === productId);
+    const purchase = current ?? appStore.purchaseOf(productId, { purchaseState: nextPurchase });
+    if (!current) appStore.purchases.push(purchase);
     ExpoIap.emit('purchase-updated', { ...purchase });
-    return [];
+    return IS_IOS ? { ...purchase } : [];
 }
 
 function finish(matches) {

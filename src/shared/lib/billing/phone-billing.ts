@@ -77,7 +77,8 @@ export function createPhoneBilling(library: typeof StoreLibrary, productIds: str
         const offer = (offers.length > 0 ? offers : await loadOffers()).find(candidate => candidate.id === id);
         if (!offer) throw new Error(`The store doesn't offer ${id}`);
         const { offerToken } = offer;
-        // The answer comes by listener, by rejection or by both; the promise takes the first.
+        // The answer comes by listener, from the call or both, and the promise takes the first.
+        // On iOS the listener drops a transaction that it has seen before.
         return new Promise<PurchaseOutcome>((resolve, reject) => {
             const onError = (error: unknown): void => {
                 const code = codeOf(error);
@@ -97,7 +98,9 @@ export function createPhoneBilling(library: typeof StoreLibrary, productIds: str
                 );
             buying = { id, onPurchase, onError };
             const google = { skus: [id], subscriptionOffers: offerToken ? [{ sku: id, offerToken }] : null };
-            library.requestPurchase({ type: 'subs', request: { apple: { sku: id }, google } }).catch(onError);
+            library
+                .requestPurchase({ type: 'subs', request: { apple: { sku: id }, google } })
+                .then(result => [result ?? []].flat().forEach(onPurchase), onError);
         }).finally(() => (buying = undefined));
     }
 
