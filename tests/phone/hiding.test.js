@@ -166,6 +166,31 @@ describe('a hidden event stays hidden after', () => {
     });
 });
 
+describe('where the phone gives nothing to go by, the event comes back after', () => {
+    test('a resync and a rename at once', async () => {
+        const row = calendarApp.add('Dentist', '09:00-10:00');
+        await installAndHide('Dentist');
+        calendarApp.resync();
+        calendarApp.edit(row, { title: 'Doctor' });
+        expect(await shownAfterRestart()).toEqual(['09:00 Doctor']);
+    });
+
+    test('a new time for the series of one hidden occurrence', async () => {
+        const [row] = calendarApp.addSeries('Lunch', '12:00-13:00', [0]);
+        await installAndHide('Lunch');
+        Object.assign(row, during('13:00-14:00'), { originalStart: at('13:00') });
+        expect(await shownAfterRestart()).toEqual(['13:00 Lunch']);
+    });
+
+    test('a hidden series is split', async () => {
+        const [, later] = calendarApp.addSeries('Lunch', '12:00-13:00', [0, 1]);
+        await installAndHide('Lunch', { scope: 'series' });
+        calendarApp.remove(later);
+        calendarApp.addSeries('Lunch', '13:00-14:00', [1]);
+        expect(await shownAfterRestart()).toEqual(['13:00 Lunch']);
+    });
+});
+
 describe('a hide never catches', () => {
     test.each([
         ['another time and title', 'Call', '15:00-16:00'],
