@@ -59,7 +59,13 @@ test('a short drag neither hides an event nor opens it', async ({ page }) => {
     await open(page, scenarioOf([event('Call', '08:00-09:00')]));
     await press(page, /^Today:/);
     await swipe(page, button(page, /^Call,/), 60);
-    await press(page, 'Back');
+    expect(await page.getByText('Load tag').count()).toBe(0);
+    // A later tap still opens it.
+    await expect(async () => {
+        await press(page, /^Call,/);
+        await expect(page.getByRole('dialog')).toBeVisible({ timeout: 1000 });
+    }).toPass();
+    await press(page, 'Close', 'Back');
     await expect(button(page, /^Today: light load, score 10 /)).toBeVisible();
 });
 

@@ -1,10 +1,12 @@
+import * as fc from 'fast-check';
+
 import { refresh } from '@entities/agenda/refresh';
 import { nextFreeStart } from '@features/book-break/draft';
 import { listHidden, lookUpHidden } from '@features/hide-event/hidden-list';
 import { allowBreaksDuring, hideEvent, unhide } from '@features/hide-event/hide';
 
 import { choose, days, feed, install, launch, pending, scores } from '../support/agenda';
-import { bridge, calendarApp, disk, IS_IOS, settings } from '../support/device';
+import { bridge, calendarApp, disk, IS_IOS, newPhone, settings } from '../support/device';
 import { at, clockOf, during } from '../support/times';
 
 async function hide(agenda, title, { scope = 'one', day = 0 } = {}) {
@@ -29,6 +31,40 @@ describe('hiding', () => {
         expect(days(agenda)[0]).toMatchObject({ events: [], hiddenCount: 1, suggestions: [], breakdown: [] });
         expect([...new Set(bridge.calls)]).toEqual(['sql']);
         expect(disk.bytes().toString('latin1')).not.toMatch(/secret|example\.com|work/i);
+    });
+
+    test('and then unhiding restores any plan exactly, and neither reaches the calendar', async () => {
+        const event = fc.tuple(fc.constantFrom('Call', 'Focus', 'Lunch'), fc.nat(60), fc.nat(18), fc.boolean());
+        const calendar = fc.array(event, { minLength: 1, maxLength: 12 });
+        const property = fc.asyncProperty(
+            calendar,
+            fc.nat(),
+            fc.constantFrom('one', 'series'),
+            async (events, pick, scope) => {
+                await newPhone();
+                for (const [title, from, length, repeats] of events)
+                    (repeats ? calendarApp.addSeries : calendarApp.add)(
+                        title,
+                        `8:${from * 10}-8:${(from + length) * 10}`,
+                        repeats ? [0, 1, 2] : {}
+                    );
+                const agenda = await install();
+                const before = days(agenda);
+                bridge.reset();
+                const { hideId, saving } = hideEvent(
+                    agenda,
+                    before[0].events[pick % before[0].events.length],
+                    scope,
+                    ''
+                );
+                await saving;
+                expect(days(agenda)[0].hiddenCount).toBe(1);
+                await unhide(agenda, [hideId]);
+                expect(days(agenda)).toEqual(before);
+                expect([...new Set(bridge.calls)]).toEqual(['sql']);
+            }
+        );
+        await fc.assert(property, { seed: 1, numRuns: 40 });
     });
 
     test('says why when the score rises', async () => {
