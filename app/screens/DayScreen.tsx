@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectDay, selectFrames, selectStatus } from '@entities/agenda/plan-selectors';
+import { selectDay, selectFrames, selectHasPlan } from '@entities/agenda/plan-selectors';
 import { Gated } from '@features/subscribe/gate';
 import { dayName } from '@shared/lib/time/format';
 import type { RouteProps } from '@shared/navigation';
@@ -13,7 +13,7 @@ import { DayTimeline } from '@widgets/day/DayTimeline';
 export function DayScreen({ route }: RouteProps<'Day'>): ReactNode {
     const { date } = route.params;
     const frames = useAgendaState(selectFrames);
-    const day = useAgendaState(state => (selectStatus(state) === 'ready' ? selectDay(state, date) : undefined));
+    const day = useAgendaState(state => (selectHasPlan(state) ? selectDay(state, date) : undefined));
     const today = frames[0].date;
     return (
         <Screen title={dayName(date, today)} leave="back">

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectDay, selectStatus, selectToday } from '@entities/agenda/plan-selectors';
+import { selectDay, selectHasPlan, selectToday } from '@entities/agenda/plan-selectors';
 import { InsightCard } from '@entities/insight/InsightCard';
 import { INSIGHTS } from '@entities/insight/insights';
 import { LEVELS, type Level } from '@entities/plan/types';
@@ -35,7 +35,7 @@ function Feed({ todayLevel }: { todayLevel: Level | undefined }): ReactNode {
 
 export function InsightsScreen(): ReactNode {
     const todayLevel = useAgendaState(state =>
-        selectStatus(state) === 'ready' ? selectDay(state, selectToday(state))?.load.level : undefined
+        selectHasPlan(state) ? selectDay(state, selectToday(state))?.load.level : undefined
     );
     return (
         <Screen title="Insights">

@@ -84,7 +84,7 @@ const OUTSIDE = {
     zone: (_, a) => (settings.timeZone = pick(ZONES, a)),
 };
 
-async function start(world, agenda) {
+function start(world, agenda) {
     world.agenda = agenda;
     watchReminders(agenda);
 }
@@ -108,15 +108,15 @@ async function accept(world, items) {
     }
 }
 
+const onePending = (world, number) => pending(world.agenda).slice(number % 3, (number % 3) + 1);
+
 const IN_APP = {
     refresh: world => refresh(world.agenda),
     restart: async world => start(world, await launch()),
     acceptAll: world => accept(world, pending(world.agenda)),
-    acceptOne: (world, a) => accept(world, pending(world.agenda).slice(a % 3, (a % 3) + 1)),
+    acceptOne: (world, a) => accept(world, onePending(world, a)),
     dismiss(world, a) {
-        const ids = pending(world.agenda)
-            .slice(a % 3, (a % 3) + 1)
-            .map(({ id }) => id);
+        const ids = onePending(world, a).map(({ id }) => id);
         world.undo = () => undoDismissals(world.agenda, ids);
         return dismissSuggestions(world.agenda, ids);
     },
@@ -155,7 +155,7 @@ export async function createWorld() {
     calendarApp.addCalendar('Home');
     const world = { hides: [], badBreaks: [], added: 0, changes: 0 };
     for (const seed of [3, 5, 7, 50]) addEvent(world, seed, seed, seed > 5 ? 6 : 1);
-    await start(world, await install());
+    start(world, await install());
     await switchReminders(world.agenda, true);
     return world;
 }

@@ -5,12 +5,13 @@ import type { DayPlan } from '@entities/plan/plan';
 import {
     describeCounts,
     describePart,
+    describeSkipped,
     explainCategory,
     formatPoints,
     formatSpan,
     titleOf,
 } from '@entities/plan/wording';
-import { countOf, shorten } from '@shared/lib/text';
+import { shorten } from '@shared/lib/text';
 import { formatDate, type TimeFormatter } from '@shared/lib/time/format';
 import { lengthOf, toDate } from '@shared/lib/time/minutes';
 
@@ -57,6 +58,6 @@ function dayLines(day: DayPlan, formatTime: TimeFormatter): string[] {
 }
 
 export function textReport(heading: string, { days, skipped, formatTime }: ScenarioPlan): string {
-    const warning = skipped > 0 ? [`Skipped ${countOf(skipped, 'event')} with unreadable times.`] : [];
+    const warning = skipped > 0 ? [describeSkipped(skipped)] : [];
     return [printable(heading), ...warning, ...days.flatMap(day => dayLines(day, formatTime)), ''].join('\n');
 }

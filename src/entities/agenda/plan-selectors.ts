@@ -82,9 +82,11 @@ export function selectStatus(state: AgendaState): PlanStatus {
     return state.readError ? 'failed' : 'loading';
 }
 
-const suggestions = memoizeOne((all: DayPlan[], status: PlanStatus) =>
-    status === 'ready' ? all.flatMap(day => day.suggestions) : []
+export const selectHasPlan = (state: AgendaState): boolean => selectStatus(state) === 'ready';
+
+const suggestions = memoizeOne((all: DayPlan[], hasPlan: boolean) =>
+    hasPlan ? all.flatMap(day => day.suggestions) : []
 );
 
 export const selectSuggestions = (state: AgendaState): Suggestion[] =>
-    suggestions(selectDays(state), selectStatus(state));
+    suggestions(selectDays(state), selectHasPlan(state));

@@ -44,3 +44,5 @@ export function describeCounts({ load, hiddenCount }: DayPlan): string[] {
     const counts = [countOf(load.eventCount, 'event'), `${load.focusMinutes} focus min`];
     return hiddenCount > 0 ? [...counts, `${hiddenCount} hidden`] : counts;
 }
+
+export const describeSkipped = (count: number): string => `Skipped ${countOf(count, 'event')} with unreadable times.`;

@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectStatus } from '@entities/agenda/plan-selectors';
+import { selectHasPlan } from '@entities/agenda/plan-selectors';
 import { useGate } from '@features/subscribe/gate';
 import { IconButton } from '@shared/ui/button';
 
@@ -29,7 +29,7 @@ export function useAddToCalendar(): (request: AddRequest) => void {
 export function AddBreakButton(): ReactNode {
     const add = useAddToCalendar();
     // Without a plan, the screen's own card says what to do, and this would cover it.
-    if (!useAgendaState(state => selectStatus(state) === 'ready')) return null;
+    if (!useAgendaState(selectHasPlan)) return null;
     return (
         <IconButton
             icon="Plus"

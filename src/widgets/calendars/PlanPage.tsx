@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { selectEvents, selectStatus } from '@entities/agenda/plan-selectors';
+import { selectEvents, selectHasPlan, selectStatus } from '@entities/agenda/plan-selectors';
 import { refresh } from '@entities/agenda/refresh';
 import { describeStart } from '@entities/agenda/describe-when';
-import { countOf } from '@shared/lib/text';
+import { describeSkipped } from '@entities/plan/wording';
 import { Button } from '@shared/ui/button';
 import { MessageCard, Waiting } from '@shared/ui/message-card';
 import { Notice } from '@shared/ui/notice';
@@ -54,9 +54,7 @@ export function ReadNotices(): ReactNode {
     return (
         <>
             {stale && <Notice tone="error" message={stale} onPress={() => void refresh(agenda)} />}
-            {skipped > 0 && (
-                <Notice tone="tint" message={`Skipped ${countOf(skipped, 'event')} with unreadable times.`} />
-            )}
+            {skipped > 0 && <Notice tone="tint" message={describeSkipped(skipped)} />}
         </>
     );
 }
@@ -64,7 +62,7 @@ export function ReadNotices(): ReactNode {
 /** A page of the plan, with pull to refresh. Its children show only when there is a plan. */
 export function PlanPage({ children }: Pick<ScrollViewProps, 'children'>): ReactNode {
     const agenda = useAgenda();
-    const ready = useAgendaState(state => selectStatus(state) === 'ready');
+    const ready = useAgendaState(selectHasPlan);
     const [refreshing, setRefreshing] = useState(false);
     const onRefresh = (): void => {
         setRefreshing(true);
