@@ -6,6 +6,7 @@ import { selectToday } from '@entities/agenda/plan-selectors';
 import { refresh } from '@entities/agenda/refresh';
 import { syncReminders, watchReminders } from '@features/reminders/reminders';
 import { checkEntitlement, markClock } from '@features/subscribe/subscription';
+import { pauseDeadlines } from '@shared/lib/deadline';
 import { MINUTE_MS } from '@shared/lib/time/minutes';
 
 /** The calendar library has no change listener, so the app asks this often while it is open. */
@@ -40,9 +41,11 @@ function stayCurrent(agenda: Agenda): () => void {
 
     onForeground();
     const stopReminders = watchReminders(agenda);
-    const appState = AppState.addEventListener('change', status =>
-        status === 'active' ? onForeground() : clearTimeout(timer)
-    );
+    const appState = AppState.addEventListener('change', status => {
+        pauseDeadlines(status === 'background');
+        if (status === 'active') onForeground();
+        else clearTimeout(timer);
+    });
     return () => {
         clearTimeout(timer);
         stopReminders();

@@ -2,7 +2,7 @@
 const { createServer } = require('node:http');
 const handler = require('serve-handler');
 
-const PORT = 4319;
+const PORT = Number(process.env.PREVIEW_PORT ?? 4319);
 const PREVIEW_URL = `http://localhost:${PORT}/web/`;
 
 const serve = () =>

@@ -39,5 +39,12 @@ async function newPhone() {
 }
 
 beforeEach(newPhone);
+// The app logs the failures that tests cause on purpose.
+beforeEach(() =>
+    jest
+        .spyOn(console, 'info')
+        .mockClear()
+        .mockImplementation(() => undefined)
+);
 
 module.exports = { newPhone };
