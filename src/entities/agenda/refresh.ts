@@ -6,10 +6,10 @@ import { messageOf, PlainError } from '@shared/lib/errors';
 import { tick, type Agenda } from './agenda';
 import { resolveRef, type CalendarRef } from './calendar-ref';
 import { selectChosenIds, selectLiveRefs, selectWritable } from './calendar-selectors';
-import { followHides, lookUpSeries } from './follow-hides';
 import { followLinks, lookUpLinks } from './follow-links';
 import { selectEvents, selectFrames } from './plan-selectors';
 import { put, type Saved } from './saved';
+import { followHides, lookUpSeries } from './update-selections';
 
 const READ_FAILED = 'Your calendar couldn’t be read.';
 

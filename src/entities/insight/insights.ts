@@ -25,7 +25,7 @@ function shapesOf({ load, runs, covers, frame }: DayPlan): DayShape[] {
     const hour = (hourOfDay: number): number => frame.breakHours.start + (hourOfDay - 8) * HOUR;
     const shapes: [DayShape, boolean][] = [
         ['long-run', load.longestStreakMinutes > 2 * HOUR],
-        ['no-lunch-gap', freeGaps(covers.admin, { start: hour(11.5), end: hour(14) }, 30).length === 0],
+        ['no-lunch-gap', freeGaps(covers.work, { start: hour(11.5), end: hour(14) }, 30).length === 0],
         ['late-finish', runs.some(run => run.end > hour(19))],
         ['fragmented', runs.length >= 5],
         ['much-focus', load.focusMinutes >= 2 * HOUR],

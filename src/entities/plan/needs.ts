@@ -79,7 +79,7 @@ function resetNeeds(day: DayToFill): Need[] {
 }
 
 function focusBreakNeeds(day: DayToFill): Need[] {
-    const [block] = runsOf(day.score.covers.meeting).sort((a, b) => lengthOf(b) - lengthOf(a) || a.start - b.start);
+    const [block] = runsOf(day.score.covers.meetings).sort((a, b) => lengthOf(b) - lengthOf(a) || a.start - b.start);
     if (!block || day.score.workLevel === 'light' || isMet(day, 'focus_break', ({ end }) => end <= block.start))
         return [];
     const { minutes } = BREAKS.focus_break;

@@ -2,9 +2,10 @@ import type { TimeFormatter } from '@shared/lib/time/format';
 import { overlaps, type Minute, type Span } from '@shared/lib/time/minutes';
 
 import { fallsOn, isDayLong } from './events';
-import { matchHides, type HiddenEvent } from './hides';
+import type { HiddenEvent } from './hides';
 import { placeBreaks, type Placement } from './placement';
 import { scoreDay, type DayScore } from './score';
+import { matchSelections } from './selection';
 import { freeGaps } from './spans';
 import type { DayFrame, PlanEvent } from './types';
 
@@ -53,7 +54,7 @@ function planDay(frame: DayFrame, hidden: Map<PlanEvent, HiddenEvent[]>, input: 
     }
 
     const score = scoreDay(events, frame);
-    const busy = [...score.covers.admin, ...hiddenWork];
+    const busy = [...score.covers.work, ...hiddenWork];
     const gaps = freeGaps(busy, frame.breakHours);
     const standingBreaks = appBreaks.filter(event => !busy.some(span => overlaps(span, event)));
     const { now, formatTime, dismissed } = input;
@@ -71,6 +72,6 @@ function planDay(frame: DayFrame, hidden: Map<PlanEvent, HiddenEvent[]>, input: 
 
 /** Scores, gaps and suggestions for each day. It reads no clock and changes nothing. */
 export function planDays(input: PlanInput): DayPlan[] {
-    const hidden = matchHides(input.events, input.hides);
+    const hidden = matchSelections(input.events, input.hides);
     return input.frames.map(frame => planDay(frame, hidden, input));
 }

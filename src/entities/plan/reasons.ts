@@ -11,11 +11,11 @@ const isOneEvent = (stretch: Span, events: readonly PlanEvent[]): boolean =>
 /** "3h of back-to-back meetings". Each word is used only where it is true of the whole run. */
 export function describeRun(run: Span, { covers }: DayScore, events: readonly PlanEvent[]): string {
     const length = formatDuration(lengthOf(run));
-    const work = minutesIn(covers.admin, run);
-    const meetings = minutesIn(covers.meeting, run);
+    const work = minutesIn(covers.work, run);
+    const meetings = minutesIn(covers.meetings, run);
     const chained = !isOneEvent(run, events);
     if (meetings === work) return `${length} of ${chained ? 'back-to-back ' : ''}meetings`;
-    if (meetings === 0 && minutesIn(covers.focus, run) === work) return `${length} of focus work`;
+    if (meetings === 0 && minutesIn(covers.meetingsAndFocus, run) === work) return `${length} of focus work`;
     return chained ? `${length} of back-to-back events` : `${length} without a break`;
 }
 

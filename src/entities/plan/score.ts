@@ -11,12 +11,14 @@ const LONG_RUN = 120;
 const RUN_POINTS = 15;
 const TOP_SCORE = 100;
 
+/** The day's minutes in merged spans. Each cover takes in the one before it. */
+type Covers = Record<'meetings' | 'meetingsAndFocus' | 'work' | 'everything', Span[]>;
+
 export interface DayScore {
     load: DayLoad;
     /** Whole points that add up to the score. */
     breakdown: ScorePart[];
-    /** For each category, the minutes that it or a heavier one covers. */
-    covers: Record<Category, Span[]>;
+    covers: Covers;
     runs: Span[];
     /** The level without the app's own breaks, so that accepting one changes no other suggestion. */
     workLevel: Level;
@@ -50,21 +52,27 @@ const sumPoints = (parts: ScorePart[]): number => parts.reduce((sum, part) => su
 
 /** `events` are the day's visible, timed events. */
 export function scoreDay(events: readonly PlanEvent[], day: DayFrame): DayScore {
-    const covers: Record<Category, Span[]> = { meeting: [], focus: [], admin: [], recovery: [] };
-    const minutes: Record<Category, number> = { meeting: 0, focus: 0, admin: 0, recovery: 0 };
-    let heavier: Span[] = [];
-    let tenths = 0;
-    for (const category of HEAVIEST_FIRST) {
+    const widen = (heavier: Span[], category: Category): Span[] => {
         const own: Span[] = events.filter(event => event.category === category);
-        covers[category] = own.length > 0 ? coverOf(own.concat(heavier), day) : heavier;
-        minutes[category] = minutesIn(covers[category], day) - minutesIn(heavier, day);
-        tenths += minutes[category] * WEIGHTS[category];
-        heavier = covers[category];
-    }
+        return own.length > 0 ? coverOf(own.concat(heavier), day) : heavier;
+    };
+    const meetings = widen([], 'meeting');
+    const meetingsAndFocus = widen(meetings, 'focus');
+    const work = widen(meetingsAndFocus, 'admin');
+    const everything = widen(work, 'recovery');
+    const covers = { meetings, meetingsAndFocus, work, everything };
+    const added = (cover: Span[], heavier: Span[]): number => minutesIn(cover, day) - minutesIn(heavier, day);
+    const minutes: Record<Category, number> = {
+        meeting: added(meetings, []),
+        focus: added(meetingsAndFocus, meetings),
+        admin: added(work, meetingsAndFocus),
+        recovery: added(everything, work),
+    };
+    const tenths = HEAVIEST_FIRST.reduce((sum, category) => sum + minutes[category] * WEIGHTS[category], 0);
 
-    const runs = runsOf(covers.admin);
+    const runs = runsOf(covers.work);
     const runParts = runs
-        .map((run): ScorePart => ({ kind: 'run', run, points: runPoints(run, covers.meeting) }))
+        .map((run): ScorePart => ({ kind: 'run', run, points: runPoints(run, covers.meetings) }))
         .filter(part => part.points > 0);
     const breakdown = [...categoryParts(minutes, roundedPoints(tenths)), ...runParts];
     const total = sumPoints(breakdown);

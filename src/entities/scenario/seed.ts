@@ -1,7 +1,8 @@
 import { prepareEvents } from '@entities/plan/events';
-import { createHide, repeats, type HiddenEvent } from '@entities/plan/hides';
+import { createHide, type HiddenEvent } from '@entities/plan/hides';
 import { notesFor } from '@entities/plan/marker';
 import { BREAKS } from '@entities/plan/needs';
+import { repeats } from '@entities/plan/selection';
 import type { CalendarEvent, CalendarSource } from '@shared/lib/calendar/calendar';
 import { plainEvent } from '@shared/lib/calendar/rows';
 import { toMinute } from '@shared/lib/time/minutes';

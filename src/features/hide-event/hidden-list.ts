@@ -1,10 +1,11 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
 import { calendarTitles, selectCalendars, selectChosenIds } from '@entities/agenda/calendar-selectors';
-import { rowsAtAnchor } from '@entities/agenda/follow-hides';
 import { selectEvents, selectFrames } from '@entities/agenda/plan-selectors';
+import { rowsAtAnchor } from '@entities/agenda/update-selections';
+import { indexEvents } from '@entities/plan/event-anchor';
 import { fallsOn, prepareEvents } from '@entities/plan/events';
-import { indexEvents } from '@entities/plan/hide-anchor';
-import { eventsHiddenBy, type HiddenEvent } from '@entities/plan/hides';
+import type { HiddenEvent } from '@entities/plan/hides';
+import { selectedEvents } from '@entities/plan/selection';
 import type { DayFrame, PlanEvent } from '@entities/plan/types';
 import { DAY, type Span } from '@shared/lib/time/minutes';
 
@@ -32,7 +33,7 @@ export function listHidden(state: AgendaState, lookedUp: LookedUp): HiddenEntry[
     const [today] = selectFrames(state);
     return Object.values(state.saved.hides)
         .map(hide => {
-            const event = eventsHiddenBy(hide, index)[0] ?? lookedUp[hide.id];
+            const event = selectedEvents(hide, index)[0] ?? lookedUp[hide.id];
             return {
                 hide,
                 event,
@@ -50,7 +51,7 @@ async function lookUp(agenda: Agenda, hide: HiddenEvent): Promise<PlanEvent | un
     for (const anchor of hide.anchors) {
         const rows = await rowsAtAnchor(agenda, anchor, liveIds, selectChosenIds(state));
         const byId = await agenda.services.calendar.getEvent(anchor.eventId);
-        const [event] = eventsHiddenBy(hide, indexEvents(prepareEvents(byId ? [...rows, byId] : rows).events)).sort(
+        const [event] = selectedEvents(hide, indexEvents(prepareEvents(byId ? [...rows, byId] : rows).events)).sort(
             (a, b) => Math.abs(a.start - anchor.start) - Math.abs(b.start - anchor.start)
         );
         if (event) return event;
@@ -65,7 +66,7 @@ export async function lookUpHidden(agenda: Agenda): Promise<LookedUp> {
     const found: LookedUp = {};
     for (const hide of Object.values(state.saved.hides)) {
         const recent = hide.scope === 'series' || hide.anchors.some(({ end }) => end > state.now - SEARCH_BACK);
-        if (recent && eventsHiddenBy(hide, index).length === 0)
+        if (recent && selectedEvents(hide, index).length === 0)
             found[hide.id] = await lookUp(agenda, hide).catch(() => undefined);
     }
     return found;

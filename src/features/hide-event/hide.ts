@@ -1,7 +1,8 @@
 import type { Agenda } from '@entities/agenda/agenda';
 import { selectDay } from '@entities/agenda/plan-selectors';
 import { put, remove } from '@entities/agenda/saved';
-import { createHide, type HideScope } from '@entities/plan/hides';
+import { createHide } from '@entities/plan/hides';
+import type { Scope } from '@entities/plan/selection';
 import type { PlanEvent } from '@entities/plan/types';
 import type { IsoDate } from '@shared/lib/time/minutes';
 
@@ -23,7 +24,7 @@ function describeChange(before: number, after: number, event: PlanEvent): string
 }
 
 /** Takes effect at once, and touches only the app's own database. */
-export function hideEvent(agenda: Agenda, event: PlanEvent, scope: HideScope, date: IsoDate): HideOutcome {
+export function hideEvent(agenda: Agenda, event: PlanEvent, scope: Scope, date: IsoDate): HideOutcome {
     const score = (): number => selectDay(agenda.store.get(), date)?.load.score ?? 0;
     const before = score();
     const hide = createHide(agenda.services.newId(), event, scope, agenda.store.get().now);

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useAgenda } from '@entities/agenda/agenda-context';
-import type { HideScope } from '@entities/plan/hides';
+import type { Scope } from '@entities/plan/selection';
 import type { PlanEvent } from '@entities/plan/types';
 import { useGate } from '@features/subscribe/gate';
 import { messageOf } from '@shared/lib/errors';
@@ -12,7 +12,7 @@ import { useAttempt } from '@shared/ui/useAction';
 
 import { hideEvent, unhide } from './hide';
 
-export type Hide = (event: PlanEvent, scope: HideScope) => void;
+export type Hide = (event: PlanEvent, scope: Scope) => void;
 
 /** `date` is the day whose change of score the toast reports. */
 export function useHide(date: IsoDate): Hide {

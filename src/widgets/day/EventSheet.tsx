@@ -6,7 +6,7 @@ import { calendarTitles } from '@entities/agenda/calendar-selectors';
 import { describeWhen } from '@entities/agenda/describe-when';
 import { loadTagOf } from '@entities/plan/category';
 import { isDayLong } from '@entities/plan/events';
-import { repeats, type HideScope } from '@entities/plan/hides';
+import { repeats, type Scope } from '@entities/plan/selection';
 import type { PlanEvent } from '@entities/plan/types';
 import { LoadSymbol } from '@entities/plan/ui/LoadSymbol';
 import { explainCategory, titleOf } from '@entities/plan/wording';
@@ -22,7 +22,7 @@ export function EventSheet({ event, onHide, onClose }: { event: PlanEvent; onHid
     const when = useAgendaState(state => describeWhen(event, state));
     const calendars = useAgendaState(state => calendarTitles(event.copies, state));
     const tag = loadTagOf(event);
-    const hide = (scope: HideScope): void => {
+    const hide = (scope: Scope): void => {
         onClose();
         onHide(event, scope);
     };

@@ -26,8 +26,8 @@ interface Props {
 function rangeOf({ frame, covers }: DayPlan): Span {
     const { start, end } = frame.breakHours;
     const hoursOver = (minutes: number): number => Math.ceil(Math.max(0, minutes) / HOUR) * HOUR;
-    const first = covers.recovery[0]?.start ?? start;
-    const last = covers.recovery[covers.recovery.length - 1]?.end ?? end;
+    const first = covers.everything[0]?.start ?? start;
+    const last = covers.everything[covers.everything.length - 1]?.end ?? end;
     return intersect({ start: start - hoursOver(start - first), end: end + hoursOver(last - end) }, frame);
 }
 
@@ -56,10 +56,10 @@ export function DayStrip({ day, now, formatTime, highlight }: Props): ReactNode 
     return (
         <View aria-hidden style={styles.strip}>
             <View style={[styles.track, { borderColor: palette.stone }]}>
-                {draw(day.covers.recovery, bar(0.35, palette.tint))}
-                {draw(day.covers.admin, bar(0.35))}
-                {draw(day.covers.focus, bar(0.68))}
-                {draw(day.covers.meeting, bar(1))}
+                {draw(day.covers.everything, bar(0.35, palette.tint))}
+                {draw(day.covers.work, bar(0.35))}
+                {draw(day.covers.meetingsAndFocus, bar(0.68))}
+                {draw(day.covers.meetings, bar(1))}
                 {!highlight && draw(longRuns, { ...styles.runLine, backgroundColor: palette.warning })}
                 {pin && draw([pin], { ...styles.pin, minWidth: highlight ? 4 : 2, backgroundColor: palette.tint })}
             </View>

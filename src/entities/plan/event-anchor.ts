@@ -8,7 +8,7 @@ import { toMinute, type Minute, type Span } from '@shared/lib/time/minutes';
 import type { PlanEvent } from './types';
 
 /** What is remembered of one calendar row in order to find it again. It holds no text. */
-export interface HideAnchor extends Span {
+export interface EventAnchor extends Span {
     eventId: string;
     calendarId: string;
     seriesId: string | null;
@@ -19,28 +19,28 @@ export interface HideAnchor extends Span {
     createdAt: string | null;
 }
 
-export interface Sighting {
+export interface Occurrence {
     event: PlanEvent;
     row: CalendarEvent;
 }
 
 export interface EventIndex {
-    bySlot: Map<Minute, Sighting[]>;
+    bySlot: Map<Minute, Occurrence[]>;
     /** By row id, and by series id. */
-    byId: Map<string, Sighting[]>;
+    byId: Map<string, Occurrence[]>;
 }
 
-const slotOf = ({ event, row }: Sighting): Minute =>
+const slotOf = ({ event, row }: Occurrence): Minute =>
     row.originalStart ? toMinute(Date.parse(row.originalStart)) : event.start;
 
-export function anchorOf(sighting: Sighting, salt: string): HideAnchor {
-    const { start, end, allDay, name } = sighting.event;
-    const { id: eventId, calendarId, seriesId, createdAt } = sighting.row;
+export function anchorOf(occurrence: Occurrence, salt: string): EventAnchor {
+    const { start, end, allDay, name } = occurrence.event;
+    const { id: eventId, calendarId, seriesId, createdAt } = occurrence.row;
     return {
         eventId,
         calendarId,
         seriesId,
-        slot: slotOf(sighting),
+        slot: slotOf(occurrence),
         start,
         end,
         allDay,
@@ -53,68 +53,68 @@ export const indexEvents = memoizeOne((events: readonly PlanEvent[]): EventIndex
     const index: EventIndex = { bySlot: new Map(), byId: new Map() };
     for (const event of events) {
         for (const row of event.copies) {
-            const sighting = { event, row };
-            const slot = slotOf(sighting);
-            pushTo(index.bySlot, event.start, sighting);
-            if (slot !== event.start) pushTo(index.bySlot, slot, sighting);
-            pushTo(index.byId, row.id, sighting);
-            if (row.seriesId !== null && row.seriesId !== row.id) pushTo(index.byId, row.seriesId, sighting);
+            const occurrence = { event, row };
+            const slot = slotOf(occurrence);
+            pushTo(index.bySlot, event.start, occurrence);
+            if (slot !== event.start) pushTo(index.bySlot, slot, occurrence);
+            pushTo(index.byId, row.id, occurrence);
+            if (row.seriesId !== null && row.seriesId !== row.id) pushTo(index.byId, row.seriesId, occurrence);
         }
     }
     return index;
 });
 
-export const hasTitle = (anchor: HideAnchor, event: PlanEvent, salt: string): boolean =>
+export const hasTitle = (anchor: EventAnchor, event: PlanEvent, salt: string): boolean =>
     hashText(salt, event.name) === anchor.titleHash;
 
-const hasTime = (anchor: HideAnchor, event: PlanEvent): boolean =>
+const hasTime = (anchor: EventAnchor, event: PlanEvent): boolean =>
     event.start === anchor.start && event.end === anchor.end && event.allDay === anchor.allDay;
 
-const hasCreation = (anchor: HideAnchor, row: CalendarEvent): boolean =>
+const hasCreation = (anchor: EventAnchor, row: CalendarEvent): boolean =>
     row.createdAt !== null && row.createdAt === anchor.createdAt;
 
 /** Whether the ids say that this is the anchored occurrence. Ids get reused, so that alone proves nothing. */
-function hasIdentity(anchor: HideAnchor, sighting: Sighting): boolean {
-    const { id, seriesId } = sighting.row;
-    if (seriesId === (anchor.seriesId ?? anchor.eventId) && slotOf(sighting) === anchor.slot) return true;
+function hasIdentity(anchor: EventAnchor, occurrence: Occurrence): boolean {
+    const { id, seriesId } = occurrence.row;
+    if (seriesId === (anchor.seriesId ?? anchor.eventId) && slotOf(occurrence) === anchor.slot) return true;
     // Occurrences share their series' id; only a row with an id of its own is named by it.
     return id === anchor.eventId && seriesId !== id;
 }
 
 /** Finds the anchored occurrence by the strongest evidence that there is. Two things must always agree. */
-export function locate(anchor: HideAnchor, index: EventIndex, salt: string): Sighting | undefined {
-    const titled = ({ event }: Sighting): boolean => hasTitle(anchor, event, salt);
-    const atHome = ({ row }: Sighting): boolean => row.calendarId === anchor.calendarId;
+export function locate(anchor: EventAnchor, index: EventIndex, salt: string): Occurrence | undefined {
+    const titled = ({ event }: Occurrence): boolean => hasTitle(anchor, event, salt);
+    const atHome = ({ row }: Occurrence): boolean => row.calendarId === anchor.calendarId;
     const namesakes = [anchor.eventId, anchor.seriesId ?? []].flat().flatMap(id => index.byId.get(id) ?? []);
-    const sameIds = namesakes.filter(sighting => hasIdentity(anchor, sighting));
+    const sameIds = namesakes.filter(occurrence => hasIdentity(anchor, occurrence));
     const twins = (index.bySlot.get(anchor.start) ?? []).filter(
-        sighting => hasTime(anchor, sighting.event) && titled(sighting)
+        occurrence => hasTime(anchor, occurrence.event) && titled(occurrence)
     );
     // iOS may give an edited occurrence a new id, but it keeps its original slot.
-    const detached = (sighting: Sighting): boolean =>
+    const detached = (occurrence: Occurrence): boolean =>
         anchor.seriesId !== null &&
-        sighting.row.originalStart !== null &&
-        slotOf(sighting) === anchor.slot &&
-        atHome(sighting) &&
-        titled(sighting);
+        occurrence.row.originalStart !== null &&
+        slotOf(occurrence) === anchor.slot &&
+        atHome(occurrence) &&
+        titled(occurrence);
 
     return (
         sameIds.find(({ row }) => hasCreation(anchor, row)) ??
         twins.find(({ row }) => row.id === anchor.eventId) ??
         twins.find(atHome) ??
-        sameIds.find(sighting => atHome(sighting) && (hasTime(anchor, sighting.event) || titled(sighting))) ??
+        sameIds.find(occurrence => atHome(occurrence) && (hasTime(anchor, occurrence.event) || titled(occurrence))) ??
         index.bySlot.get(anchor.slot)?.find(detached) ??
         twins[0]
     );
 }
 
 /** An edited occurrence has a title of its own and may be deleted alone, so a series is best known by an unedited one. */
-export function typicalRepeat(found: Sighting, index: EventIndex): Sighting {
+export function typicalRepeat(found: Occurrence, index: EventIndex): Occurrence {
     return index.byId.get(found.row.seriesId ?? '')?.find(({ row }) => !row.edited) ?? found;
 }
 
 /** Any occurrence of the anchored series, for when the anchored one is not among these events. */
-export function locateRepeat(anchor: HideAnchor, index: EventIndex, salt: string): Sighting | undefined {
+export function locateRepeat(anchor: EventAnchor, index: EventIndex, salt: string): Occurrence | undefined {
     if (anchor.seriesId === null) return undefined;
     return index.byId
         .get(anchor.seriesId)

@@ -1,6 +1,7 @@
+import { hasTitle, indexEvents, type EventAnchor } from '@entities/plan/event-anchor';
 import { prepareEvents, spanOf } from '@entities/plan/events';
-import { hasTitle, indexEvents, type HideAnchor } from '@entities/plan/hide-anchor';
-import { followHide, sight, type HiddenEvent } from '@entities/plan/hides';
+import type { HiddenEvent } from '@entities/plan/hides';
+import { findAnchored, reanchor } from '@entities/plan/selection';
 import type { PlanEvent } from '@entities/plan/types';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 
@@ -10,7 +11,7 @@ import { put, type Saved } from './saved';
 /** The rows that now start when the anchored occurrence did. Its own calendar is enough, unless a resync replaced that. */
 export function rowsAtAnchor(
     agenda: Agenda,
-    anchor: HideAnchor,
+    anchor: EventAnchor,
     liveIds: string[],
     chosenIds: string[]
 ): Promise<CalendarEvent[]> {
@@ -25,7 +26,7 @@ export function rowsAtAnchor(
 /** Repeating events that have this series' id or its title, but not both: renamed, resynced, or someone else's. */
 function lookalikes(
     hide: HiddenEvent,
-    anchor: HideAnchor,
+    anchor: EventAnchor,
     events: readonly PlanEvent[],
     settled: Set<string>
 ): { key: string; seriesId: string }[] {
@@ -52,11 +53,11 @@ export async function lookUpSeries(
     const index = indexEvents(events);
     const found: PlanEvent[] = [];
     for (const hide of hides) {
-        for (const anchor of hide.anchors.filter(candidate => !sight(hide, candidate, index))) {
+        for (const anchor of hide.anchors.filter(candidate => !findAnchored(hide, candidate, index))) {
             const doubts = lookalikes(hide, anchor, events, agenda.settledLookups);
             if (doubts.length === 0) continue;
             const rows = await rowsAtAnchor(agenda, anchor, liveIds, chosenIds);
-            const seen = sight(hide, anchor, indexEvents(prepareEvents(rows).events));
+            const seen = findAnchored(hide, anchor, indexEvents(prepareEvents(rows).events));
             if (seen) found.push(seen.event);
             // The rest are strangers, or can't be shown not to be.
             for (const { key, seriesId } of doubts) if (seriesId !== seen?.row.seriesId) agenda.settledLookups.add(key);
@@ -70,6 +71,6 @@ export function followHides(saved: Saved, events: readonly PlanEvent[], liveIds:
     if (hides.length === 0) return saved;
     const index = indexEvents(events);
     const live = new Set(liveIds);
-    const changed = hides.map(hide => followHide(hide, index, live)).filter(hide => hide !== saved.hides[hide.id]);
+    const changed = hides.map(hide => reanchor(hide, index, live)).filter(hide => hide !== saved.hides[hide.id]);
     return changed.length > 0 ? put('hides', Object.fromEntries(changed.map(hide => [hide.id, hide])))(saved) : saved;
 }
