@@ -6,7 +6,9 @@ import { useAgendaState } from '@entities/agenda/agenda-context';
 import { useReminderTaps } from '@features/reminders/useReminderTaps';
 import type { StackRoutes, TabRoutes } from '@shared/navigation';
 
+import { BreakHoursScreen } from '../screens/BreakHoursScreen';
 import { CalendarsScreen, WriteCalendarScreen } from '../screens/CalendarScreens';
+import { CorrectionsScreen } from '../screens/CorrectionsScreen';
 import { DayScreen } from '../screens/DayScreen';
 import { HiddenEventsScreen } from '../screens/HiddenEventsScreen';
 import { InsightsScreen } from '../screens/InsightsScreen';
@@ -53,6 +55,8 @@ export function RootNavigator(): ReactNode {
                     <Stack.Screen name="Calendars" component={CalendarsScreen} />
                     <Stack.Screen name="WriteCalendar" component={WriteCalendarScreen} />
                     <Stack.Screen name="HiddenEvents" component={HiddenEventsScreen} />
+                    <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+                    <Stack.Screen name="BreakHours" component={BreakHoursScreen} />
                     <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
                         <Stack.Screen name="Player" component={PlayerScreen} />
                         <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectSuggestions } from '@entities/agenda/plan-selectors';
+import { selectSuggestions, selectUnplacedStale } from '@entities/agenda/plan-selectors';
 import type { Feature } from '@entities/entitlement/access';
 import { useCanUse, useGate } from '@features/subscribe/gate';
 import type { TabRoutes } from '@shared/navigation';
@@ -25,7 +25,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     const { background, text } = usePalette();
     const gate = useGate();
     const counted = useCanUse({ kind: 'suggestions' });
-    const pending = useAgendaState(current => (counted ? selectSuggestions(current).length : 0));
+    const pending = useAgendaState(current =>
+        counted ? selectSuggestions(current).length + selectUnplacedStale(current).length : 0
+    );
     return (
         <View role="tablist" style={[styles.bar, { backgroundColor: background, paddingBottom: insets.bottom }]}>
             {state.routeNames.map((name, index) => {

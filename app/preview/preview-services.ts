@@ -1,15 +1,14 @@
-import { refOf } from '@entities/agenda/calendar-ref';
-import { MIGRATIONS, NOTHING_SAVED, type Saved } from '@entities/agenda/saved';
-import { parseScenario } from '@entities/scenario/schema';
-import { seedOf, type Seed } from '@entities/scenario/seed';
+import { NOTHING_SAVED } from '@entities/agenda/saved';
+import { openSaved } from '@entities/agenda/stored-format';
 import type { DatabaseFile, SqlConnection } from '@shared/lib/database/connection';
-import { openDatabase } from '@shared/lib/database/database';
 import { sqliteFile } from '@shared/lib/database/sqlite-file';
 import { StorageError } from '@shared/lib/database/storage-error';
 import { createStore, type Store } from '@shared/lib/store';
 import { deviceClock } from '@shared/lib/time/device-clock';
 import { toMinute } from '@shared/lib/time/minutes';
 
+import { parseScenario } from '../../tools/scenario/schema';
+import { seedOf } from '../../tools/scenario/seed';
 import { createSampleServices, type SampleServices } from '../services/sample-services';
 
 const PREFIX = 'preview.';
@@ -39,22 +38,13 @@ function claimTab(): Promise<void> {
     });
 }
 
-function savedFor({ calendars, hides, nowMs }: Seed): Saved {
-    const now = toMinute(nowMs);
-    return {
-        ...NOTHING_SAVED,
-        settings: { onboardingDone: true, selectedCalendars: calendars.map(refOf) },
-        hides: Object.fromEntries(hides.map(hide => [hide.id, hide])),
-        entitlement: { cached: { isPro: true, expiresAt: null, checkedAt: now, seenAt: now } },
-    };
-}
-
 async function loadScenario(services: PreviewServices, connection: SqlConnection, text: string): Promise<void> {
     const json = JSON.parse(text);
     const seed = json === null ? null : seedOf(parseScenario(json));
-    const database = await openDatabase({ ...sqliteFile, open: async () => connection }, MIGRATIONS, NOTHING_SAVED);
-    await database.write(database.contents, seed ? savedFor(seed) : NOTHING_SAVED);
+    const database = await openSaved({ ...sqliteFile, open: async () => connection }, toMinute(Date.now()));
+    await database.write(database.contents, NOTHING_SAVED);
     if (!seed) return;
+    await database.write(NOTHING_SAVED, seed.saved);
     services.time.set({ scenario: { aheadMs: seed.nowMs - Date.now(), timeZone: seed.timeZone } });
     services.calendar.state.set({ access: 'granted', calendars: seed.calendars, events: seed.events });
     services.billing.state.set({ subscription: 'active' });

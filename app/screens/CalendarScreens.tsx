@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Page, Screen } from '@shared/ui/screen';
 import { CalendarSwitches, WriteCalendarChoice } from '@widgets/calendars/CalendarList';
+import { CalendarProblemCards } from '@widgets/calendars/CalendarProblemCards';
 
 export const CalendarsScreen = (): ReactNode => (
     <Screen title="Calendars" leave="back">
         <Page>
-            <CalendarSwitches />
+            <CalendarProblemCards inPicker />
+            <CalendarSwitches withSettings />
         </Page>
     </Screen>
 );

@@ -8,6 +8,7 @@ import type { RouteProps } from '@shared/navigation';
 import { MessageCard } from '@shared/ui/message-card';
 import { Page, Screen } from '@shared/ui/screen';
 import { NoPlanCard } from '@widgets/calendars/PlanPage';
+import { ReadingSpinner } from '@widgets/calendars/ReadingSpinner';
 import { DayTimeline } from '@widgets/day/DayTimeline';
 
 export function DayScreen({ route }: RouteProps<'Day'>): ReactNode {
@@ -16,7 +17,7 @@ export function DayScreen({ route }: RouteProps<'Day'>): ReactNode {
     const day = useAgendaState(state => (selectHasPlan(state) ? selectDay(state, date) : undefined));
     const today = frames[0].date;
     return (
-        <Screen title={dayName(date, today)} leave="back">
+        <Screen title={dayName(date, today)} leave="back" status={<ReadingSpinner />}>
             {day ? (
                 <Gated feature={{ kind: 'day', isToday: date === today }}>
                     <DayTimeline day={day} />

@@ -1,36 +1,36 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { put } from '@entities/agenda/saved';
-import { listHidden, lookUpHidden, type HiddenEntry, type LookedUp } from '@features/hide-event/hidden-list';
-import { unhide } from '@features/hide-event/hide';
-import { countOf } from '@shared/lib/text';
+import { describeDay } from '@entities/agenda/describe-when';
+import { useShowEdit } from '@entities/agenda/useShowEdit';
+import { allowBreaksDuring, unhide } from '@features/hide-event/hide';
+import { useSelectionList } from '@features/review-selections/useSelectionList';
+import type { RouteProps } from '@shared/navigation';
 import { Button } from '@shared/ui/button';
 import { layout } from '@shared/ui/layout';
+import { ListRow, SectionLabel } from '@shared/ui/list';
 import { MessageCard } from '@shared/ui/message-card';
 import { Screen } from '@shared/ui/screen';
-import { useShowToast } from '@shared/ui/toast';
 import { useAttempt } from '@shared/ui/useAction';
-import { HiddenEntryCard } from '@widgets/settings/HiddenEntryCard';
+import { SelectionCard } from '@widgets/settings/SelectionCard';
 
-export function HiddenEventsScreen(): ReactNode {
+/** Every hide, or with a date those that reach that day. */
+export function HiddenEventsScreen({ route }: RouteProps<'HiddenEvents'>): ReactNode {
+    const date = route.params?.date;
     const agenda = useAgenda();
-    const state = useAgendaState(current => current);
-    const show = useShowToast();
     const attempt = useAttempt();
-    const [lookedUp, setLookedUp] = useState<LookedUp | null>(null);
-    useEffect(() => void lookUpHidden(agenda).then(setLookedUp), [agenda, state.reading]);
-    const entries = listHidden(state, lookedUp ?? {});
-
-    const bringBack = (chosen: HiddenEntry[]): void => {
-        const hides = Object.fromEntries(chosen.map(({ hide }) => [hide.id, hide]));
-        show({
-            message: `${countOf(chosen.length, 'event')} back in your feed.`,
-            undo: () => void attempt(agenda.save(put('hides', hides))),
-        });
-        void attempt(unhide(agenda, Object.keys(hides)));
-    };
+    const showEdit = useShowEdit();
+    const day = useAgendaState(state => date && describeDay(date, state));
+    const entries = useSelectionList(saved => saved.hides, date);
+    const bringBack = (chosen: typeof entries): void =>
+        showEdit(
+            unhide(
+                agenda,
+                chosen.map(({ selection }) => selection.id)
+            ),
+            'Hidden again.'
+        );
 
     return (
         <Screen
@@ -42,15 +42,31 @@ export function HiddenEventsScreen(): ReactNode {
         >
             <FlatList
                 data={entries}
-                keyExtractor={({ hide }) => hide.id}
-                renderItem={({ item }) => (
-                    <HiddenEntryCard entry={item} searching={!lookedUp} onUnhide={() => bringBack([item])} />
+                keyExtractor={({ selection }) => selection.id}
+                renderItem={({
+                    item,
+                    item: {
+                        selection: { id, allowBreaks },
+                    },
+                }) => (
+                    <SelectionCard entry={item} removeLabel="Unhide" onRemove={() => bringBack([item])}>
+                        {!item.when.allDay && (
+                            <ListRow
+                                kind="switch"
+                                title="I’m free then"
+                                detail="Breaks may go in its time"
+                                on={allowBreaks}
+                                onPress={() => void attempt(allowBreaksDuring(agenda, id, !allowBreaks))}
+                            />
+                        )}
+                    </SelectionCard>
                 )}
                 contentContainerStyle={layout.page}
+                ListHeaderComponent={day && entries.length > 0 ? <SectionLabel>{`Hidden ${day}`}</SectionLabel> : null}
                 ListEmptyComponent={
                     <MessageCard
                         icon="EyeOff"
-                        title="Nothing is hidden"
+                        title={day ? `Nothing is hidden ${day}` : 'Nothing is hidden'}
                         message="To leave an event out of a day’s score, open the day and swipe the event left, or tap it."
                     />
                 }

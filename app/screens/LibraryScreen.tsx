@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
 import { SESSION_CATEGORIES, SESSIONS } from '@entities/training/sessions';
-import { useQuickBook } from '@features/book-break/useBooking';
 import { selectWriteObstacle } from '@features/book-break/write-break';
 import { Choices } from '@shared/ui/choices';
 import { layout } from '@shared/ui/layout';
@@ -16,7 +15,6 @@ const FILTERS = ['all', ...SESSION_CATEGORIES].map(value => ({ value, label: val
 export function LibraryScreen(): ReactNode {
     const [filter, setFilter] = useState('all');
     const obstacle = useAgendaState(selectWriteObstacle);
-    const book = useQuickBook();
     return (
         <Screen title="Library">
             <Page>
@@ -24,12 +22,7 @@ export function LibraryScreen(): ReactNode {
                 {obstacle && <Notice tone="tint" message={obstacle} />}
                 <View style={layout.stack}>
                     {SESSIONS.filter(({ category }) => filter === 'all' || category === filter).map(session => (
-                        <SessionRow
-                            key={session.id}
-                            session={session}
-                            canBook={obstacle === null}
-                            onBook={() => book(session)}
-                        />
+                        <SessionRow key={session.id} session={session} canBook={obstacle === null} />
                     ))}
                 </View>
             </Page>

@@ -1,44 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { selectChosenIds, selectWriteCalendar } from '@entities/agenda/calendar-selectors';
+import { useAgenda } from '@entities/agenda/agenda-context';
 import { resetLocalData } from '@features/reset-data/reset-data';
-import { countOf, shorten } from '@shared/lib/text';
 import { ListGroup, ListRow } from '@shared/ui/list';
 import { Page, Screen } from '@shared/ui/screen';
 import { ConfirmSheet } from '@shared/ui/sheet';
 import { Text } from '@shared/ui/text';
 import { useAttempt } from '@shared/ui/useAction';
-import { ReminderRow } from '@widgets/settings/ReminderRow';
+import { PlanningRows } from '@widgets/settings/PlanningRows';
 import { SubscriptionRows } from '@widgets/settings/SubscriptionRows';
 
 export function SettingsScreen(): ReactNode {
     const agenda = useAgenda();
-    const navigation = useNavigation();
     const attempt = useAttempt();
-    const chosen = useAgendaState(selectChosenIds).length;
-    const writeCalendar = useAgendaState(selectWriteCalendar);
     const [confirming, setConfirming] = useState(false);
     return (
         <Screen title="Settings">
             <Page>
-                <ListGroup label="Planning">
-                    <ListRow
-                        icon="CalendarDays"
-                        title="Calendars"
-                        detail={`Reading ${countOf(chosen, 'calendar')}`}
-                        onPress={() => navigation.navigate('Calendars')}
-                    />
-                    <ListRow icon="EyeOff" title="Hidden Events" onPress={() => navigation.navigate('HiddenEvents')} />
-                    <ListRow
-                        icon="CalendarPlus"
-                        title="Default Write Calendar"
-                        detail={shorten(writeCalendar?.title ?? 'None available', 60)}
-                        onPress={() => navigation.navigate('WriteCalendar')}
-                    />
-                    <ReminderRow />
-                </ListGroup>
+                <PlanningRows />
                 <SubscriptionRows />
                 <ListGroup label="Your data">
                     <ListRow

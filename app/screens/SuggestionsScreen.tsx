@@ -13,6 +13,7 @@ import { Notice } from '@shared/ui/notice';
 import { Screen } from '@shared/ui/screen';
 import { useLargeText } from '@shared/ui/text-scale';
 import { PlanPage } from '@widgets/calendars/PlanPage';
+import { ReadingSpinner } from '@widgets/calendars/ReadingSpinner';
 import { SuggestionList } from '@widgets/suggestions/SuggestionList';
 
 const FEATURE = { kind: 'suggestions' } as const;
@@ -27,7 +28,7 @@ export function SuggestionsScreen(): ReactNode {
     const checked = pending.filter(({ id }) => checkedIds.includes(id));
     const toggle = (id: string): void =>
         setCheckedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
-    const cannotAccept = busy || obstacle !== null;
+    const cannotAccept = obstacle !== null;
     const noneChecked = checked.length === 0;
     // Three enlarged buttons would leave little of the list, so two wait until they apply.
     const cramped = useLargeText();
@@ -49,6 +50,7 @@ export function SuggestionsScreen(): ReactNode {
                         small
                         variant={noneChecked ? 'outline' : 'primary'}
                         label="Accept Selected"
+                        busy={busy && !noneChecked}
                         disabled={cannotAccept || noneChecked}
                         onPress={() => accept(checked)}
                         style={GROW}
@@ -59,14 +61,20 @@ export function SuggestionsScreen(): ReactNode {
                 small
                 variant={noneChecked ? 'primary' : 'outline'}
                 label="Accept All"
-                disabled={cannotAccept}
+                busy={busy && noneChecked}
+                disabled={cannotAccept || (busy && !noneChecked)}
                 onPress={() => accept(pending)}
                 style={GROW}
             />
         </View>
     );
     return (
-        <Screen title="Suggestions" floating={!hasActions && <AddBreakButton />} footer={hasActions && actions}>
+        <Screen
+            title="Suggestions"
+            status={<ReadingSpinner />}
+            floating={!hasActions && <AddBreakButton />}
+            footer={hasActions && actions}
+        >
             <Gated feature={FEATURE}>
                 <PlanPage>
                     {obstacle && <Notice tone="warning" message={obstacle} />}

@@ -36,7 +36,7 @@ export const SAMPLE_CALENDARS: CalendarSource[] = [
 type Entry = [title: string, from: string, to: string, extra?: Partial<CalendarEvent>];
 
 const STANDUP: Entry = ['Standup', '09:00', '09:15', { attendees: 7, id: 'series-1', seriesId: 'series-1' }];
-const LUNCH: Entry = ['Lunch', '12:30', '13:15', { calendarId: 'home', id: 'series-2', seriesId: 'series-2' }];
+const LUNCH: Entry = ['Lunch', '12:15', '13:15', { calendarId: 'home', id: 'series-2', seriesId: 'series-2' }];
 
 /** A medium day, a high one and a light one. */
 const DAYS: Entry[][] = [

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 import type { IsoDate } from './lib/time/minutes';
 
@@ -12,12 +12,14 @@ export type StackRoutes = {
     Player: { sessionId: string };
     Paywall: undefined;
     Calendars: undefined;
-    HiddenEvents: undefined;
+    HiddenEvents: { date: IsoDate } | undefined;
+    Corrections: undefined;
+    BreakHours: undefined;
     WriteCalendar: undefined;
 };
 
 export interface RouteProps<Name extends keyof StackRoutes> {
-    route: { params: StackRoutes[Name] };
+    route: RouteProp<StackRoutes, Name>;
 }
 
 declare global {

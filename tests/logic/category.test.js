@@ -1,7 +1,7 @@
 import { loadTagOf } from '@entities/plan/category';
 import { explainCategory } from '@entities/plan/wording';
 
-import { appNotes, row, today } from '../support/planner';
+import { appFields, row, today } from '../support/planner';
 
 const eventOf = (title, fields, range = '09:00-09:30') => today([row(title, range, fields)]).events[0];
 
@@ -19,6 +19,9 @@ const TITLES = {
         'Weekly 1:1!',
         'Focus sync',
         'No meetings except this call',
+        '1:1: Sam',
+        'Sam:1:1',
+        'Catch up on call with Sam',
     ],
     focus: [
         'Focus',
@@ -29,6 +32,8 @@ const TITLES = {
         'Focus - no meetings',
         'Meeting-free focus',
         'No-call focus',
+        'Deep-work block',
+        'Meetingfreier Focus-Tag',
     ],
     admin: [
         'Recall',
@@ -41,6 +46,12 @@ const TITLES = {
         'On-call',
         'on call',
         'No meeting day',
+        'Keine Meetings',
+        'keine-Calls',
+        'Meetingfrei',
+        '1:1:30',
+        '21:1',
+        'On call without backup',
         'Calló',
         '',
         '↻ Pause',
@@ -56,12 +67,12 @@ test.each(Object.entries(TITLES).flatMap(([category, titles]) => titles.map(titl
 test('two attendees make a meeting, and the app’s marker outranks everything', () => {
     expect(eventOf('Focus', { attendees: 1 }).category).toBe('focus');
     expect(eventOf('Focus', { attendees: 2 }).category).toBe('meeting');
-    expect(eventOf('↻ Focus break', { attendees: 2, ...appNotes('focus_break') }).category).toBe('recovery');
+    expect(eventOf('↻ Focus break', { attendees: 2, ...appFields('focus_break') }).category).toBe('recovery');
 });
 
 test('the marker survives notes that a server turned into HTML', () => {
-    const notes = `<p>${appNotes('training').notes.replace('\n', '<br>')}</p>`;
-    expect(eventOf('Pause', { notes }).category).toBe('recovery');
+    const notes = `<p>${appFields('training').notes.replace('\n', '<br>')}</p>`;
+    expect(eventOf('↻ Pause', { notes }).category).toBe('recovery');
 });
 
 test.each([
@@ -70,8 +81,8 @@ test.each([
     ['Call', '23:45-24:45', {}, 'high'],
     ['Focus', '09:00-09:10', {}, 'high'],
     ['Errand', '09:00-12:00', {}, 'light'],
-    ['Pause', '09:00-09:05', appNotes('training'), 'recovery'],
-    ['Pause', '09:00-09:05', appNotes('training', 'medium'), 'medium'],
+    ['Pause', '09:00-09:05', appFields('training'), 'recovery'],
+    ['Pause', '09:00-09:05', appFields('training', { loadTag: 'medium' }), 'medium'],
 ])('%s at %s has the right tag (%#)', (title, range, fields, tag) =>
     expect(loadTagOf(eventOf(title, fields, range))).toBe(tag)
 );
@@ -79,4 +90,36 @@ test.each([
 test('an event says why it has its category', () => {
     expect(explainCategory(eventOf('Review', { attendees: 3 }))).toBe('Meeting: 3 attendees');
     expect(explainCategory(eventOf('Sales Call'))).toBe('Meeting: ‘call’ in the title');
+});
+
+test.each([
+    '[CANCELLED] Call',
+    '(canceled) Call',
+    'Canceled event: Call',
+    'Abgesagt: Call',
+    'Annulé : Call',
+    'ANNULÉE - Call',
+    'Cancelada – Call',
+    'Annullato: Call',
+    'Geannuleerd: Call',
+    'キャンセル済み：Call',
+    '已取消: Call',
+])('“%s” is cancelled', title => expect(eventOf(title)).toBeUndefined());
+
+test.each(['Cancelled orders review', 'Cancelled-orders review', 'Review [cancelled]', '[Cancelled orders] review'])(
+    '“%s” is live',
+    title => expect(eventOf(title).title).toBe(title)
+);
+
+test('a marker without its symbol makes no break', () => {
+    expect(eventOf('', { ...appFields('training'), title: 'Client meeting' })).toMatchObject({
+        category: 'meeting',
+        booking: null,
+    });
+});
+
+test('a decline covers copies on other calendars, unless its own calendar holds a live one too', () => {
+    const rows = [row('Call', '09:00-10:00', { declined: true }), row('Call', '09:00-10:00', { calendarId: 'team' })];
+    expect(today(rows).load.eventCount).toBe(0);
+    expect(today([...rows, row('Call', '09:00-10:00')]).load.eventCount).toBe(1);
 });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { insightFor } from '@entities/insight/insights';
+import { BREAKS } from '@entities/break/kinds';
+import { insightFor, shapesOf } from '@entities/insight/insights';
 import insights from '@entities/insight/insights.json';
-import { BREAKS } from '@entities/plan/needs';
 import { LEVELS } from '@entities/plan/types';
 import { positionAt } from '@entities/training/playback';
 import { findSession, SESSION_CATEGORIES, SESSIONS, totalSeconds } from '@entities/training/sessions';
@@ -84,4 +84,29 @@ test.each([
     const { loadLevels, tags } = insightFor(today(rows));
     expect(loadLevels).toContain(level);
     expect(tags).toContain(shape);
+});
+
+describe.each([undefined, { from: 13 * 60, to: 23 * 60 }])('with break hours of %j, a day’s shape', hours => {
+    test.each([
+        ['long-run', ['09:00-11:01'], ['09:00-11:00']],
+        ['no-lunch-gap', ['11:30-12:30', '12:59-14:00'], ['11:30-12:30', '13:00-14:00']],
+        ['late-finish', ['18:00-19:01'], ['18:00-19:00']],
+        [
+            'fragmented',
+            ['09:00-09:10', '10:00-10:10', '11:00-11:10', '15:00-15:10', '16:00-16:10'],
+            ['09:00-09:10', '10:00-10:10', '11:00-11:10', '15:00-15:10'],
+        ],
+        ['much-focus', ['09:00-10:00', '15:00-16:00'], ['09:00-10:59']],
+        ['clear-day', ['09:00-10:00'], ['09:00-10:30', '15:00-16:00']],
+    ])('is %s only past its threshold', (shape, fits, fallsShort) => {
+        const shapes = ranges =>
+            shapesOf(
+                today(
+                    ranges.map(range => row('Focus', range)),
+                    { hours }
+                )
+            );
+        expect(shapes(fits)).toContain(shape);
+        expect(shapes(fallsShort)).not.toContain(shape);
+    });
 });

@@ -1,14 +1,16 @@
 import * as fc from 'fast-check';
 
 import { threeDays } from '@entities/plan/day-frame';
-import { createHide } from '@entities/plan/hides';
+import { findQuestion } from '@entities/plan/question';
+import { uncappedScore } from '@entities/plan/score';
+import { SCOPES } from '@entities/plan/selection';
+import { USER_CATEGORIES } from '@entities/plan/types';
 import { overlaps, toMinute } from '@shared/lib/time/minutes';
 
-import { appNotes, plan, rowAt } from '../support/planner';
+import { bookedRow, correctionOf, hideOf, plan, rowAt } from '../support/planner';
 
 const loads = days => days.map(day => day.load);
 const suggestionsOf = days => days.flatMap(day => day.suggestions);
-const booked = suggestion => rowAt('↻ Break', suggestion, appNotes(suggestion.type));
 
 // Each of the first four has a clock change within its three days: Santiago's is at midnight, Lord Howe's half an hour.
 describe.each([
@@ -64,20 +66,50 @@ describe.each([
         const all = suggestionsOf(planOf(rows));
         for (const chosen of all) {
             const others = all.filter(item => item !== chosen);
-            expect(suggestionsOf(planOf([...rows, booked(chosen)]))).toEqual(others);
+            expect(suggestionsOf(planOf([...rows, bookedRow(chosen)]))).toEqual(others);
             expect(suggestionsOf(planOf(rows, { dismissed: [chosen.id] }))).toEqual(others);
         }
     });
 
     always('accepting all leaves none', rows => {
-        expect(suggestionsOf(planOf([...rows, ...suggestionsOf(planOf(rows)).map(booked)]))).toEqual([]);
+        expect(suggestionsOf(planOf([...rows, ...suggestionsOf(planOf(rows)).map(bookedRow)]))).toEqual([]);
+    });
+
+    always('with any correction the parts add up, and the time stays closed', (rows, pick) => {
+        const events = planOf(rows).flatMap(day => day.events);
+        fc.pre(events.length > 0);
+        const event = events[pick % events.length];
+        const category = USER_CATEGORIES[pick % 4];
+        const days = planOf(rows, { corrections: [correctionOf(event, category, SCOPES[pick % 3])] });
+        for (const { load, breakdown } of days)
+            expect(breakdown.reduce((sum, part) => sum + part.points, 0)).toBe(load.score);
+        expect(days.flatMap(day => day.events).find(other => other.copies[0] === event.copies[0]).category).toBe(
+            category
+        );
+        expect(days.map(day => [day.freeSlots, day.load.eventCount])).toEqual(
+            planOf(rows).map(day => [day.freeSlots, day.load.eventCount])
+        );
+    });
+
+    always('a question’s figure is what its answer does to that day’s score', rows => {
+        const days = planOf(rows);
+        const question = findQuestion({ days, now, calendarSettings: new Map(), mayAskAboutTitle: () => true });
+        const lunch = days.flatMap(day => day.events).find(({ title }) => title === 'Lunch');
+        const answered = planOf(rows, { corrections: lunch ? [correctionOf(lunch, 'personal', 'title')] : [] });
+        const moves = days.map((day, index) =>
+            day.events.some(({ title, end }) => title === 'Lunch' && end > now)
+                ? uncappedScore(answered[index]) - uncappedScore(day)
+                : 0
+        );
+        const largest = Math.max(...moves.map(Math.abs));
+        expect(Math.abs(question?.points ?? 0)).toBe(largest >= 5 ? largest : 0);
     });
 
     always('hiding gives the score without that event, keeps its time closed and touches no other', (rows, pick) => {
         const events = planOf(rows).flatMap(day => day.events);
         fc.pre(events.length > 0);
         const hidden = events[pick % events.length];
-        const hide = createHide('hide', hidden, 'one', now);
+        const hide = hideOf(hidden);
         const after = planOf(rows, { hides: [hide] });
         const without = planOf(rows.filter(row => !hidden.copies.includes(row)));
         expect(after.map(day => [day.load, day.events])).toEqual(without.map(day => [day.load, day.events]));

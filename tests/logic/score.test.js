@@ -1,4 +1,8 @@
-import { appNotes, plan, row, rowAt, today } from '../support/planner';
+import { coverOf } from '@entities/plan/spans';
+import { describePart } from '@entities/plan/wording';
+
+import { appFields, correctionOf, eventNamed, plan, row, rowAt, today } from '../support/planner';
+import { clockOf } from '../support/times';
 
 const calls = (...ranges) => ranges.map(range => row('Call', range));
 
@@ -18,11 +22,11 @@ test.each([
         17,
     ],
     ['a half, which rounds up', calls('09:00-09:03'), 1],
-    ['a break', [...calls('09:00-10:00'), row('Pause', '11:00-12:00', appNotes('training'))], 5],
-    ['a break alone', [row('Pause', '11:00-12:00', appNotes('training'))], 0],
+    ['a break', [...calls('09:00-10:00'), row('Pause', '11:00-12:00', appFields('training'))], 5],
+    ['a break alone', [row('Pause', '11:00-12:00', appFields('training'))], 0],
     [
         'a break, which joins no run',
-        [...calls('09:00-10:00', '10:10-11:10'), row('Pause', '10:00-10:10', appNotes('training'))],
+        [...calls('09:00-10:00', '10:10-11:10'), row('Pause', '10:00-10:10', appFields('training'))],
         19,
     ],
     ['a 23-hour event', calls('00:30-23:30'), 0],
@@ -60,4 +64,23 @@ test.each([
     const [start, end] = [from, to].map(time => Date.parse(`${date}T${time}`) / 60_000);
     const { load } = today([rowAt('Call', { start, end })], { now: start, zone: 'Europe/Berlin' });
     expect(load).toMatchObject({ date, meetingMinutes: minutes });
+});
+
+test('each part says how it comes about', () => {
+    const rows = [...calls('08:00-14:00'), row('Errand', '15:00-17:30'), row('Lunch', '14:00-15:00')];
+    const { breakdown } = today(rows, { corrections: [correctionOf(eventNamed(rows, 'Lunch'), 'personal')] });
+    const lines = breakdown.map(part => [...Object.values(describePart(part, clockOf)), part.points].join(' | '));
+    expect(lines).toEqual([
+        'Meetings | 6h × 1 | 60',
+        'Admin | 2h 30m × 0.5 | 13',
+        'Personal | 1h × 0 | 0',
+        'Long run | 08:00–14:00, 15 for each 2h of its 6h of meetings | 45',
+        'Long run | 15:00–17:30, 15 for going over 2h | 15',
+        'Capped at 100 |  | -33',
+    ]);
+});
+
+test('a cover takes in every span, however long the stretch', () => {
+    const spans = [0, 5000, 100_000].map(start => ({ start, end: start + 70_000 * Number(start > 5000) + 10 }));
+    expect(coverOf(spans, { start: 0, end: 200_000 })).toEqual(spans);
 });

@@ -1,11 +1,11 @@
 import { refresh } from '@entities/agenda/refresh';
 import { findSession } from '@entities/training/sessions';
-import { acceptSuggestions, dismissSuggestions, undoDismissals } from '@features/accept-suggestions/accept';
+import { acceptSuggestions, dismissSuggestions } from '@features/accept-suggestions/accept';
 import { bookNextFreeSlot, saveDraft } from '@features/book-break/draft';
-import { undoBreaks } from '@features/book-break/write-break';
+import { undoChanges } from '@features/book-break/write-break';
 import { chooseWriteCalendar } from '@features/choose-calendars/choose-calendars';
 
-import { acceptAll, choose, days, install, launch, links, pending } from '../support/agenda';
+import { acceptAll, booked, choose, days, install, launch, links, pending } from '../support/agenda';
 import { bridge, calendarApp, disk, newPhone } from '../support/device';
 import { at, clockOf, during, minuteAt } from '../support/times';
 
@@ -16,7 +16,7 @@ const FIVE = [
     '15:00 ↻ Breathing reset',
     '16:00 ↻ Box breathing',
 ];
-const booked = () => calendarApp.breaks().map(({ start, title }) => `${clockOf(start / 60_000)} ${title}`);
+
 const offered = agenda => pending(agenda).map(({ start }) => clockOf(start));
 
 function withFiveSuggestions() {
@@ -28,7 +28,7 @@ function withFiveSuggestions() {
 async function withOneBreak() {
     calendarApp.add('Deep work', '09:00-11:00');
     const agenda = await install();
-    const { added } = await acceptAll(agenda);
+    const { done: added } = await acceptAll(agenda);
     return { agenda, added, row: calendarApp.breaks()[0] };
 }
 
@@ -50,25 +50,25 @@ describe('accepting', () => {
         calendarApp.add('Deep work', '09:00-11:00');
         const agenda = await install();
         calendarApp.add('Errand', '11:00-11:30');
-        const { added, stale } = await acceptAll(agenda);
+        const { done: added, overtaken } = await acceptAll(agenda);
         expect([added, booked()]).toEqual([[], []]);
-        expect(clockOf(stale[0].moved.start)).toBe('11:30');
+        expect(clockOf(overtaken[0].replacement.start)).toBe('11:30');
     });
 
     test('writes nothing into a slot that has passed', async () => {
         calendarApp.add('Deep work', '09:00-11:00');
         const agenda = await install();
         jest.setSystemTime(at('11:02'));
-        const { stale } = await acceptAll(agenda);
+        const { overtaken } = await acceptAll(agenda);
         expect(booked()).toEqual([]);
-        expect(clockOf(stale[0].moved.start)).toBe('11:05');
+        expect(clockOf(overtaken[0].replacement.start)).toBe('11:05');
     });
 
     test('leaves the third of five pending when its write fails', async () => {
         const agenda = await withFiveSuggestions();
         const third = pending(agenda)[2];
         bridge.failNth('createEvent', 3);
-        const { added, failed } = await acceptAll(agenda);
+        const { done: added, failed } = await acceptAll(agenda);
         expect([added.length, failed, pending(agenda)]).toEqual([4, [third], [third]]);
     });
 
@@ -85,7 +85,7 @@ describe('each break lands exactly once', () => {
         const agenda = await withFiveSuggestions();
         const [, , second] = await Promise.all([refresh(agenda), acceptAll(agenda), acceptAll(agenda)]);
         expect(booked()).toEqual(FIVE);
-        expect(second).toEqual({ added: [], failed: [], stale: [] });
+        expect(second).toEqual({ done: [], failed: [], overtaken: [] });
     });
 
     test.each(['refuse', 'lose-answer', 'die'])(
@@ -137,6 +137,7 @@ describe('each break lands exactly once', () => {
         await disk.reset();
         const reinstalled = await launch();
         await choose(reinstalled, 'Work', true);
+        await chooseWriteCalendar(reinstalled, reinstalled.store.get().calendars[1]);
         expect([pending(reinstalled), links(reinstalled).length]).toEqual([[], 5]);
     });
 });
@@ -145,35 +146,50 @@ describe('undo', () => {
     test('deletes the break and offers it again, even after a resync', async () => {
         const { agenda, added } = await withOneBreak();
         calendarApp.resync();
-        await undoBreaks(agenda, added);
+        await undoChanges(agenda, added);
         expect([booked(), links(agenda), offered(agenda)]).toEqual([[], [], ['11:00']]);
     });
 
-    test('leaves an event whose marker the user removed', async () => {
+    test.each([
+        ['strips', () => null],
+        ['rewraps', notes => notes.replace(/.{20}/g, '$&\r\n ')],
+        ['cuts', notes => notes.slice(0, -12)],
+    ])('deletes a break whose notes a server %s', async (_, spoil) => {
         const { agenda, added, row } = await withOneBreak();
-        calendarApp.edit(row, { notes: 'Mine now' });
-        await expect(undoBreaks(agenda, added)).rejects.toThrow('left in your calendar');
-        expect([booked().length, links(agenda).length]).toEqual([1, 1]);
+        calendarApp.edit(row, { notes: spoil(row.notes) });
+        await undoChanges(agenda, added);
+        expect([booked(), offered(agenda)]).toEqual([[], ['11:00']]);
+    });
+
+    test.each([
+        ['edited', row => row],
+        ['copied', row => calendarApp.insert({ ...row, id: 'copy' })],
+    ])('leaves a break that was %s into the user’s own meeting', async (_, pick) => {
+        const { agenda, added, row } = await withOneBreak();
+        const meeting = pick(row);
+        calendarApp.edit(meeting, { title: 'Client meeting', ...during('14:00-17:00') });
+        await undoChanges(agenda, added);
+        expect(booked()).toEqual(['14:00 Client meeting']);
+        expect(days(agenda)[0].load.meetingMinutes).toBe(180);
     });
 
     test('never deletes an event that took over the break’s id', async () => {
         const { agenda, added, row } = await withOneBreak();
         calendarApp.remove(row);
         calendarApp.add('Interview', '15:00-16:00', { id: row.id });
-        await undoBreaks(agenda, added).catch(() => undefined);
+        await undoChanges(agenda, added).catch(() => undefined);
         expect(calendarApp.ownEvents().map(({ title }) => title)).toEqual(['Deep work', 'Interview']);
     });
 
     test('brings back a dismissal, which otherwise outlasts the clock and a restart', async () => {
         calendarApp.add('Deep work', '09:00-11:00');
         const first = await install();
-        const ids = pending(first).map(({ id }) => id);
-        await dismissSuggestions(first, ids);
+        const { saving, undo } = dismissSuggestions(first, pending(first));
+        await saving;
         jest.setSystemTime(at('11:02'));
-        const agenda = await launch();
-        expect(offered(agenda)).toEqual([]);
-        await undoDismissals(agenda, ids);
-        expect(offered(agenda)).toEqual(['11:05']);
+        expect(offered(await launch())).toEqual([]);
+        await undo();
+        expect(offered(await launch())).toEqual(['11:05']);
     });
 });
 
@@ -201,6 +217,7 @@ describe('a link', () => {
         ['its calendar is deselected', agenda => choose(agenda, 'Work', false)],
         ['its day has passed', () => jest.setSystemTime(at('07:00', 5))],
         ['a resync replaces its id', () => calendarApp.resync()],
+        ['its account drops out', () => Object.assign(calendarApp, { calendars: [], rows: [] })],
         ['a server clears its notes', (_, row) => calendarApp.edit(row, { notes: null })],
         [
             'it is out of sight and the lookup fails',

@@ -1,5 +1,5 @@
 import { refresh } from '@entities/agenda/refresh';
-import { undoBreaks } from '@features/book-break/write-break';
+import { undoChanges } from '@features/book-break/write-break';
 import { switchReminders, syncReminders, watchReminders } from '@features/reminders/reminders';
 import { resetLocalData } from '@features/reset-data/reset-data';
 import { checkEntitlement } from '@features/subscribe/subscription';
@@ -62,14 +62,14 @@ test('a reminder follows a moved event and the clock setting, and goes with a de
 
 test('undo cancels the reminder', async () => {
     const agenda = await start();
-    await undoBreaks(agenda, (await acceptAll(agenda)).added);
+    await undoChanges(agenda, (await acceptAll(agenda)).done);
     expect(await scheduled(agenda)).toEqual([]);
 });
 
 test('a failed reminder leaves the booking standing, and is tried again', async () => {
     const agenda = await start();
     notificationCenter.failing = true;
-    expect((await acceptAll(agenda)).added).toHaveLength(1);
+    expect((await acceptAll(agenda)).done).toHaveLength(1);
     expect(await scheduled(agenda)).toEqual([]);
     notificationCenter.failing = false;
     await syncReminders(agenda);

@@ -6,7 +6,7 @@ import { put } from '@entities/agenda/saved';
 import { acceptSuggestions } from '@features/accept-suggestions/accept';
 import { chooseCalendars } from '@features/choose-calendars/choose-calendars';
 
-import { bridge } from './device';
+import { bridge, calendarApp } from './device';
 import { clockOf } from './times';
 
 // Drives the app below its screens, on the phone services.
@@ -46,3 +46,16 @@ export const feed = agenda =>
         ...day.dayLong.map(({ title }) => `all day ${title}`),
         ...day.events.map(({ start, title }) => `${clockOf(start)} ${title}`),
     ]);
+
+export const stale = agenda => days(agenda).flatMap(day => day.stale);
+
+/** Lets time pass until `work` has settled, as it must when a call hangs. */
+export async function withTimePassing(work) {
+    let settled = false;
+    void Promise.allSettled([work]).then(() => (settled = true));
+    while (!settled) await jest.advanceTimersByTimeAsync(bridge.latencyMs || 1000);
+    return work;
+}
+
+/** The app's breaks in the phone's calendar, as '12:00 ↻ Title'. */
+export const booked = () => calendarApp.breaks().map(({ start, title }) => `${clockOf(start / 60_000)} ${title}`);

@@ -1,7 +1,7 @@
 import { selectChosenIds } from '@entities/agenda/calendar-selectors';
 import { refresh } from '@entities/agenda/refresh';
-import { acceptSuggestions, dismissSuggestions, undoDismissals } from '@features/accept-suggestions/accept';
-import { undoBreaks } from '@features/book-break/write-break';
+import { acceptSuggestions, dismissSuggestions } from '@features/accept-suggestions/accept';
+import { undoChanges } from '@features/book-break/write-break';
 import { hideEvent, unhide } from '@features/hide-event/hide';
 import { switchReminders, watchReminders } from '@features/reminders/reminders';
 import { PlainError } from '@shared/lib/errors';
@@ -92,8 +92,8 @@ function start(world, agenda) {
 async function accept(world, items) {
     const before = calendarApp.breaks();
     try {
-        const { added } = await acceptSuggestions(world.agenda, items);
-        world.undo = () => undoBreaks(world.agenda, added);
+        const { done: added } = await acceptSuggestions(world.agenda, items);
+        world.undo = () => undoChanges(world.agenda, added);
     } finally {
         const chosen = selectChosenIds(world.agenda.store.get());
         const blocking = calendarApp.rows.filter(row => row.writtenByApp || chosen.includes(row.calendarId));
@@ -116,9 +116,9 @@ const IN_APP = {
     acceptAll: world => accept(world, pending(world.agenda)),
     acceptOne: (world, a) => accept(world, onePending(world, a)),
     dismiss(world, a) {
-        const ids = onePending(world, a).map(({ id }) => id);
-        world.undo = () => undoDismissals(world.agenda, ids);
-        return dismissSuggestions(world.agenda, ids);
+        const { saving, undo } = dismissSuggestions(world.agenda, onePending(world, a));
+        world.undo = undo;
+        return saving;
     },
     undo: world => world.undo?.(),
     choose(world, a) {
@@ -144,7 +144,7 @@ const IN_APP = {
         const hide = pick(world.hides, a);
         if (!hide) return;
         world.changes++;
-        await unhide(world.agenda, [hide.hideId]);
+        await unhide(world.agenda, [hide.hideId]).saving;
         world.hides = world.hides.filter(other => other !== hide);
     },
 };

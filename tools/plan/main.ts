@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { parseScenario } from '@entities/scenario/schema';
-
-import { planScenario } from './plan-scenario';
+import { parseScenario } from '../scenario/schema';
+import { seedOf } from '../scenario/seed';
+import { planSeed } from './plan-seed';
 import { jsonReport, textReport } from './report';
 
 const USAGE = 'Usage: npm run plan -- [--json] FILE...';
@@ -25,7 +25,7 @@ async function main(): Promise<void> {
             // npm runs scripts from the project's root, and notes where the user was.
             const text = new TextDecoder().decode(await readFile(resolve(process.env.INIT_CWD ?? '', file)));
             const scenario = parseScenario(JSON.parse(text));
-            const plan = await planScenario(scenario);
+            const plan = await planSeed(seedOf(scenario));
             console.log(
                 values.json ? jsonReport(plan) : textReport(`${scenario.name ?? file} (${scenario.timeZone})`, plan)
             );

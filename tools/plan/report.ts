@@ -1,7 +1,9 @@
+import { selectFormatTime } from '@entities/agenda/plan-selectors';
+import { BREAKS } from '@entities/break/kinds';
+import { TAG_SYMBOLS } from '@entities/break/marker';
 import { loadTagOf } from '@entities/plan/category';
-import { TAG_SYMBOLS } from '@entities/plan/marker';
-import { BREAKS } from '@entities/plan/needs';
 import type { DayPlan } from '@entities/plan/plan';
+import type { StaleBreak } from '@entities/plan/types';
 import {
     describeCounts,
     describePart,
@@ -11,24 +13,34 @@ import {
     formatSpan,
     titleOf,
 } from '@entities/plan/wording';
+import { describeQuestion } from '@features/answer-question/answer';
 import { shorten } from '@shared/lib/text';
 import { formatDate, type TimeFormatter } from '@shared/lib/time/format';
 import { lengthOf, toDate } from '@shared/lib/time/minutes';
 
-import type { ScenarioPlan } from './plan-scenario';
+import type { SeedPlan } from './plan-seed';
 
-export function jsonReport({ days, skipped }: ScenarioPlan): string {
+const idOf = ({ event }: StaleBreak): string => event.copies[0].id;
+
+export function jsonReport({ days, question, skipped }: SeedPlan): string {
     return JSON.stringify({
         days: days.map(day => day.load),
         suggestions: days
             .flatMap(day => day.suggestions)
-            .map(({ start, end, ...suggestion }) => ({
+            .map(({ start, end, moves, ...suggestion }) => ({
                 ...suggestion,
                 start: toDate(start),
                 durationMin: lengthOf({ start, end }),
                 status: 'pending',
+                moves: moves && idOf(moves),
             })),
-        noRoom: days.flatMap(day => day.shutOut.map(({ message }) => ({ date: day.load.date, message }))),
+        stale: days.flatMap(day => day.stale.map(stale => ({ date: day.load.date, id: idOf(stale), why: stale.why }))),
+        question: question && {
+            ...(question.kind === 'title' ? { title: question.event.title } : { calendarId: question.calendarId }),
+            date: question.date,
+            points: question.points,
+        },
+        noRoom: days.flatMap(day => day.roomNotes.map(({ message }) => ({ date: day.load.date, message }))),
         skipped,
     });
 }
@@ -51,13 +63,29 @@ function dayLines(day: DayPlan, formatTime: TimeFormatter): string[] {
                 `  ${formatSpan(event, formatTime).padEnd(11)}  ${TAG_SYMBOLS[loadTagOf(event)]} ${printable(titleOf(event))}  (${explainCategory(event)})`
         ),
         ...day.suggestions.map(
-            item => `  ${formatSpan(item, formatTime)}  Suggested: ${BREAKS[item.type].name}, ${item.reason}`
+            item =>
+                `  ${formatSpan(item, formatTime)}  Suggested: ${BREAKS[item.type].name}, ${item.reason}${item.moves ? ` (moves the one at ${formatTime(item.moves.event.start)})` : ''}`
         ),
-        ...day.shutOut.map(({ message }) => `  ${message}`),
+        ...day.stale.map(({ event, change }) => `  ${formatSpan(event, formatTime)}  Stale: ${change}`),
+        ...day.roomNotes.map(({ message }) => `  ${message}`),
     ];
 }
 
-export function textReport(heading: string, { days, skipped, formatTime }: ScenarioPlan): string {
+export function textReport(heading: string, { days, question, skipped, state }: SeedPlan): string {
     const warning = skipped > 0 ? [describeSkipped(skipped)] : [];
-    return [printable(heading), ...warning, ...days.flatMap(day => dayLines(day, formatTime)), ''].join('\n');
+    const asked = question
+        ? [
+              '',
+              Object.values(describeQuestion(question, state))
+                  .join(' ')
+                  .replace(/[\p{Cc}\u2068\u2069]/gu, ''),
+          ]
+        : [];
+    return [
+        printable(heading),
+        ...warning,
+        ...days.flatMap(day => dayLines(day, selectFormatTime(state))),
+        ...asked,
+        '',
+    ].join('\n');
 }

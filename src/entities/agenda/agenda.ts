@@ -1,5 +1,5 @@
+import type { Marker } from '@entities/break/marker';
 import type { CalendarAccess, CalendarEvent, CalendarSource } from '@shared/lib/calendar/calendar';
-import { openDatabase } from '@shared/lib/database/database';
 import { createWriteQueue, type Save } from '@shared/lib/database/write-queue';
 import { createQueue, type Queue } from '@shared/lib/queue';
 import type { Services } from '@shared/lib/services';
@@ -7,14 +7,17 @@ import { createStore, type Store } from '@shared/lib/store';
 import type { Clock } from '@shared/lib/time/clock';
 import { toMinute, type Minute, type Span } from '@shared/lib/time/minutes';
 
-import { MIGRATIONS, NOTHING_SAVED, type Saved } from './saved';
+import type { AttendanceMemory } from './attendance';
+import type { Saved } from './saved';
+import { openSaved } from './stored-format';
 
 /** The last good read. It lives in memory only. */
 export interface Reading extends Span {
-    /** The calendars read in full. From the others, `rows` holds only the app's own events. */
+    /** The calendars whose events were asked for. From any other, `rows` holds only the user's breaks. */
     calendarIds: string[];
+    /** Their rows are from an earlier read, if there was one. */
+    failedCalendarIds: string[];
     rows: CalendarEvent[];
-    readAt: Minute;
 }
 
 export interface AgendaState {
@@ -22,12 +25,29 @@ export interface AgendaState {
     timeZone: string;
     uses24Hour: boolean;
     saved: Saved;
+    /** The tables of the stored records that couldn't be used at this launch, one entry for each record. */
+    setAside: (keyof Saved)[];
     /** Null until first asked. */
     access: CalendarAccess | null;
     calendars: CalendarSource[] | null;
     reading: Reading | null;
+    readAt: Minute;
     /** Why the latest read failed. */
     readError: string | null;
+    /** A reread has been under way for long enough to show it. */
+    isReadSlow: boolean;
+    /** Why some reminder isn't set. */
+    reminderProblem: string | null;
+}
+
+/** A break whose write reported failure or never answered, and so may yet turn up. */
+export interface UnsureWrite {
+    marker: Marker;
+    calendarId: string;
+    /** It may still be under way. */
+    timedOut: boolean;
+    /** How often it was written again after that. */
+    spareCopies: number;
 }
 
 /** The running app's state, and the means to change it. It knows nothing of React. */
@@ -40,11 +60,20 @@ export interface Agenda {
     storeTurn: Queue;
     reminderTurn: Queue;
     waitingRefresh: Promise<void> | null;
+    /** A reread cuts itself short while this is above zero. */
+    waitingWrites: number;
+    attendance: AttendanceMemory;
+    /** The next reread asks again about every event's attendees. */
+    recheckEveryone: boolean;
+    /** By marker ref. */
+    unsureWrites: Map<string, UnsureWrite>;
     /** Lookups outside the three days that needn't be repeated until the next launch. */
     settledLookups: Set<string>;
 }
 
-const momentOf = (clock: Clock): Pick<AgendaState, 'now' | 'timeZone' | 'uses24Hour'> => ({
+type Moment = Pick<AgendaState, 'now' | 'timeZone' | 'uses24Hour'>;
+
+const momentOf = (clock: Clock): Moment => ({
     now: toMinute(clock.now()),
     timeZone: clock.timeZone(),
     uses24Hour: clock.uses24Hour(),
@@ -56,16 +85,24 @@ export function tick({ store, services }: Agenda): Minute {
     return store.get().now;
 }
 
+/** The state before the calendar has been read. */
+export const initialState = (moment: Moment, saved: Saved): AgendaState => ({
+    ...moment,
+    saved,
+    setAside: [],
+    access: null,
+    calendars: null,
+    reading: null,
+    readAt: moment.now,
+    readError: null,
+    isReadSlow: false,
+    reminderProblem: null,
+});
+
 export async function openAgenda(services: Services): Promise<Agenda> {
-    const database = await openDatabase(services.databaseFile, MIGRATIONS, NOTHING_SAVED);
-    const store = createStore<AgendaState>({
-        ...momentOf(services.clock),
-        saved: database.contents,
-        access: null,
-        calendars: null,
-        reading: null,
-        readError: null,
-    });
+    const moment = momentOf(services.clock);
+    const database = await openSaved(services.databaseFile, moment.now);
+    const store = createStore({ ...initialState(moment, database.contents), setAside: database.setAside });
     return {
         services,
         store,
@@ -74,6 +111,10 @@ export async function openAgenda(services: Services): Promise<Agenda> {
         storeTurn: createQueue(),
         reminderTurn: createQueue(),
         waitingRefresh: null,
+        waitingWrites: 0,
+        attendance: new Map(),
+        recheckEveryone: false,
+        unsureWrites: new Map(),
         settledLookups: new Set(),
     };
 }

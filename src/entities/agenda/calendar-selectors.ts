@@ -1,10 +1,13 @@
 import { memoizeOne } from 'memoize-one';
 
+import type { AppEventLink } from '@entities/break/link';
+import { refsOf, resolveRef, resolveRefs, type CalendarRef } from '@entities/calendar/calendar-ref';
+import type { CategoryChoice } from '@entities/plan/types';
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
 import { shorten } from '@shared/lib/text';
 
 import type { AgendaState } from './agenda';
-import { refOf, resolveRef, type CalendarRef } from './calendar-ref';
+import type { CalendarSetting } from './saved';
 
 type CalendarState = Pick<AgendaState, 'calendars' | 'saved'>;
 
@@ -12,19 +15,30 @@ const NO_CALENDARS: CalendarSource[] = [];
 
 export const selectCalendars = (state: CalendarState): CalendarSource[] => state.calendars ?? NO_CALENDARS;
 
-const refsOf = memoizeOne((calendars: CalendarSource[]) => calendars.map(refOf));
+const liveRefs = memoizeOne(refsOf);
+export const selectLiveRefs = (state: CalendarState): CalendarRef[] => liveRefs(selectCalendars(state));
 
-export const selectLiveRefs = (state: CalendarState): CalendarRef[] => refsOf(selectCalendars(state));
+export const selectCalendarRef = (state: CalendarState, calendarId: string): CalendarRef | undefined =>
+    selectLiveRefs(state).find(({ id }) => id === calendarId);
 
-const chosenIds = memoizeOne((live: CalendarRef[], chosen: CalendarRef[] = []) => [
-    ...new Set(chosen.flatMap(ref => resolveRef(ref, live)?.id ?? [])),
-]);
-
+const chosenIds = memoizeOne((live: CalendarRef[], chosen: CalendarRef[] = []) =>
+    resolveRefs(chosen, live).flatMap(ref => ref?.id ?? [])
+);
 export const selectChosenIds = (state: CalendarState): string[] =>
     chosenIds(selectLiveRefs(state), state.saved.settings.selectedCalendars);
 
-const writable = memoizeOne((calendars: CalendarSource[]) => calendars.filter(calendar => calendar.allowsWrite));
+const calendarSettings = memoizeOne(
+    (live: CalendarRef[], settings: CalendarSetting[] = []) =>
+        new Map(
+            resolveRefs(settings, live).flatMap((ref, index) =>
+                ref ? [[ref.id, settings[index]!.category] as const] : []
+            )
+        )
+);
+export const selectCalendarSettings = (state: CalendarState): ReadonlyMap<string, CategoryChoice> =>
+    calendarSettings(selectLiveRefs(state), state.saved.settings.calendarSettings);
 
+const writable = memoizeOne((calendars: CalendarSource[]) => calendars.filter(calendar => calendar.allowsWrite));
 export const selectWritable = (state: CalendarState): CalendarSource[] => writable(selectCalendars(state));
 
 /** The user's choice while it can be written to; otherwise one being read, the phone's primary for preference. */
@@ -35,6 +49,12 @@ export function selectWriteCalendar(state: CalendarState): CalendarSource | unde
     const chosen = all.filter(({ id }) => selectChosenIds(state).includes(id));
     const candidates = chosen.length > 0 ? chosen : all;
     return all.find(({ id }) => id === preferredId) ?? candidates.find(({ isPrimary }) => isPrimary) ?? candidates[0];
+}
+
+/** The calendar that holds a linked break now, if that is still on the phone. */
+export function selectLinkCalendarId(state: CalendarState, { calendar, calendarId }: AppEventLink): string | undefined {
+    const ref = calendar ?? state.saved.settings.selectedCalendars?.find(({ id }) => id === calendarId);
+    return (ref ? resolveRef(ref, selectLiveRefs(state)) : selectCalendarRef(state, calendarId))?.id;
 }
 
 export function calendarTitles(rows: readonly { calendarId: string }[], state: CalendarState): string {

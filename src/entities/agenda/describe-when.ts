@@ -8,11 +8,15 @@ import { selectFormatTime, selectToday } from './plan-selectors';
 
 const nameOf = (date: IsoDate, state: AgendaState): string => dayName(date, selectToday(state));
 
-/** Fits inside a sentence: "tomorrow at 12:00". */
-export function describeStart(start: Minute, state: AgendaState): string {
-    const day = nameOf(localDate(start, state.timeZone), state);
-    return `${day === 'Today' || day === 'Tomorrow' ? day.toLowerCase() : `on ${day}`} at ${selectFormatTime(state)(start)}`;
+/** Fits inside a sentence: "tomorrow", "on Friday". */
+export function describeDay(date: IsoDate, state: AgendaState): string {
+    const day = nameOf(date, state);
+    return day === 'Today' || day === 'Tomorrow' ? day.toLowerCase() : `on ${day}`;
 }
+
+/** Fits inside a sentence: "tomorrow at 12:00". */
+export const describeStart = (start: Minute, state: AgendaState): string =>
+    `${describeDay(localDate(start, state.timeZone), state)} at ${selectFormatTime(state)(start)}`;
 
 /** Stands alone: "Tomorrow, 12:00–13:00". */
 export function describeWhen(when: Span & { allDay: boolean }, state: AgendaState): string {

@@ -1,14 +1,22 @@
+import type { AppEventLink } from '@entities/break/link';
+import type { CalendarRef, ChosenCalendar } from '@entities/calendar/calendar-ref';
 import type { CachedEntitlement } from '@entities/entitlement/entitlement';
-import type { HiddenEvent } from '@entities/plan/hides';
-import type { AppEventLink } from '@entities/plan/types';
+import type { BreakHours, CategoryChoice, Correction, HiddenEvent } from '@entities/plan/types';
 import type { Minute } from '@shared/lib/time/minutes';
 
-import type { CalendarRef } from './calendar-ref';
+export interface CalendarSetting extends CalendarRef {
+    category: CategoryChoice;
+}
 
 interface Settings {
-    selectedCalendars: CalendarRef[];
+    selectedCalendars: ChosenCalendar[];
+    calendarSettings: CalendarSetting[];
     defaultWriteCalendar: CalendarRef | null;
+    breakHours: BreakHours;
+    /** Salts every title hash made on this install. */
+    titleSalt: string;
     remindersOn: boolean;
+    remindersOffered: boolean;
     onboardingDone: boolean;
 }
 
@@ -20,10 +28,13 @@ export interface SessionRun {
     secondsDone: number;
 }
 
-/** Everything in the database, a table each. Ids, times and hashes only: phones back this file up. */
+/** The database's records, a table each. Phones back the file up, so it holds no event's text. */
 export interface Saved {
     settings: Partial<Settings>;
     hides: Record<string, HiddenEvent>;
+    corrections: Record<string, Correction>;
+    /** The titles that have been asked about, by hash. */
+    answers: Record<string, { answeredAt: Minute }>;
     /** By need id. */
     dismissals: Record<string, { dismissedAt: Minute }>;
     /** By marker ref. */
@@ -32,23 +43,43 @@ export interface Saved {
     entitlement: { cached?: CachedEntitlement };
 }
 
-export const NOTHING_SAVED: Saved = { settings: {}, hides: {}, dismissals: {}, links: {}, runs: {}, entitlement: {} };
+export type Change = (saved: Saved) => Saved;
 
-/** Released entries never change; a new format is a new entry. */
-export const MIGRATIONS: readonly string[] = [
-    ['settings', 'hides', 'dismissals', 'links', 'runs', 'entitlement']
-        .map(table => `CREATE TABLE ${table} (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL)`)
-        .join(';\n'),
-];
+export const NOTHING_SAVED: Saved = {
+    settings: {},
+    hides: {},
+    corrections: {},
+    answers: {},
+    dismissals: {},
+    links: {},
+    runs: {},
+    entitlement: {},
+};
 
 /** A change that adds or replaces records in one table. */
 export const put =
-    <Name extends keyof Saved>(table: Name, records: Saved[Name]) =>
-    (saved: Saved): Saved => ({ ...saved, [table]: { ...saved[table], ...records } });
+    <Name extends keyof Saved>(table: Name, records: Saved[Name]): Change =>
+    saved =>
+        Object.keys(records).length > 0 ? { ...saved, [table]: { ...saved[table], ...records } } : saved;
 
 export const remove =
-    (table: 'hides' | 'dismissals' | 'links', ids: readonly string[]) =>
-    (saved: Saved): Saved => ({
-        ...saved,
-        [table]: Object.fromEntries(Object.entries(saved[table]).filter(([id]) => !ids.includes(id))),
-    });
+    (table: Exclude<keyof Saved, 'settings' | 'entitlement'>, ids: readonly string[]): Change =>
+    saved =>
+        ids.length > 0
+            ? {
+                  ...saved,
+                  [table]: Object.fromEntries(Object.entries(saved[table]).filter(([id]) => !ids.includes(id))),
+              }
+            : saved;
+
+/** Several changes as one, written whole or not at all. */
+export const together =
+    (...changes: Change[]): Change =>
+    saved =>
+        changes.reduce((next, change) => change(next), saved);
+
+export const byId = <Entry extends { id: string }>(entries: readonly Entry[]): Record<string, Entry> =>
+    Object.fromEntries(entries.map(entry => [entry.id, entry]));
+
+export const dismiss = (needIds: readonly string[], dismissedAt: Minute): Change =>
+    put('dismissals', Object.fromEntries(needIds.map(id => [id, { dismissedAt }])));

@@ -1,76 +1,67 @@
-import { hasTitle, indexEvents, type EventAnchor } from '@entities/plan/event-anchor';
-import { prepareEvents, spanOf } from '@entities/plan/events';
-import type { HiddenEvent } from '@entities/plan/hides';
-import { findAnchored, reanchor } from '@entities/plan/selection';
-import type { PlanEvent } from '@entities/plan/types';
+import { indexEvents, type EventIndex } from '@entities/plan/event-index';
+import { prepareEvents, spanOfRow } from '@entities/plan/events';
+import { findSeries, reanchor, saltOf } from '@entities/plan/selection';
+import type { EventAnchor, PlanEvent, Selection } from '@entities/plan/types';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 
-import type { Agenda } from './agenda';
-import { put, type Saved } from './saved';
+import type { Agenda, AgendaState } from './agenda';
+import { selectCalendarRef, selectChosenIds } from './calendar-selectors';
+import { selectEvents } from './plan-selectors';
+import { byId, put, together, type Change } from './saved';
 
 /** The rows that now start when the anchored occurrence did. Its own calendar is enough, unless a resync replaced that. */
-export function rowsAtAnchor(
-    agenda: Agenda,
-    anchor: EventAnchor,
-    liveIds: string[],
-    chosenIds: string[]
-): Promise<CalendarEvent[]> {
-    return agenda.services.calendar.getEvents({
-        calendarIds: liveIds.includes(anchor.calendarId) ? [...new Set([anchor.calendarId, ...chosenIds])] : chosenIds,
+export async function rowsAtAnchor(agenda: Agenda, anchor: EventAnchor, state: AgendaState): Promise<CalendarEvent[]> {
+    const { rows } = await agenda.services.calendar.getEvents({
+        calendarIds: selectCalendarRef(state, anchor.calendarId) ? [anchor.calendarId] : selectChosenIds(state),
         start: anchor.start,
         end: anchor.start + 1,
-        keep: row => spanOf(row)?.start === anchor.start,
+        keep: row => spanOfRow(row)?.start === anchor.start,
     });
+    return rows;
 }
 
 /** Repeating events that have this series' id or its title, but not both: renamed, resynced, or someone else's. */
-function lookalikes(
-    hide: HiddenEvent,
-    anchor: EventAnchor,
-    events: readonly PlanEvent[],
-    settled: Set<string>
-): { key: string; seriesId: string }[] {
-    return events.flatMap(event =>
-        event.copies.flatMap(({ seriesId }) => {
-            const key = `${hide.id} ${anchor.seriesId} ${seriesId} ${event.name}`;
-            if (seriesId === null || settled.has(key)) return [];
-            if (seriesId === anchor.seriesId || hasTitle(anchor, event, hide.id)) return [{ key, seriesId }];
-            settled.add(key);
-            return [];
-        })
+function lookalikes(selection: Selection, anchor: EventAnchor, index: EventIndex): { key: string; seriesId: string }[] {
+    const sameId = index.withId(anchor.seriesId ?? '').map(({ event }) => event);
+    return [...sameId, ...index.withTitle(saltOf(selection), anchor.titleHash)].flatMap(event =>
+        event.copies.flatMap(({ seriesId }) =>
+            seriesId === null
+                ? []
+                : { key: `${selection.id} ${anchor.seriesId} ${seriesId} ${event.normalizedTitle}`, seriesId }
+        )
     );
 }
 
-/** Settles doubt about a hidden series by going back to the occurrence last seen, whose time is known for sure. */
-export async function lookUpSeries(
-    agenda: Agenda,
-    events: readonly PlanEvent[],
-    liveIds: string[],
-    chosenIds: string[]
-): Promise<PlanEvent[]> {
-    const hides = Object.values(agenda.store.get().saved.hides).filter(({ scope }) => scope === 'series');
-    if (hides.length === 0) return [];
-    const index = indexEvents(events);
+/** Settles doubt about a hidden or corrected series by going back to the occurrence last seen, whose time is known. */
+export async function lookUpSeries(agenda: Agenda, state: AgendaState): Promise<PlanEvent[]> {
+    const { hides, corrections } = state.saved;
+    const series = [...Object.values(hides), ...Object.values(corrections)].filter(({ scope }) => scope === 'series');
+    if (series.length === 0) return [];
+    const index = indexEvents(selectEvents(state).events);
     const found: PlanEvent[] = [];
-    for (const hide of hides) {
-        for (const anchor of hide.anchors.filter(candidate => !findAnchored(hide, candidate, index))) {
-            const doubts = lookalikes(hide, anchor, events, agenda.settledLookups);
-            if (doubts.length === 0) continue;
-            const rows = await rowsAtAnchor(agenda, anchor, liveIds, chosenIds);
-            const seen = findAnchored(hide, anchor, indexEvents(prepareEvents(rows).events));
-            if (seen) found.push(seen.event);
-            // The rest are strangers, or can't be shown not to be.
-            for (const { key, seriesId } of doubts) if (seriesId !== seen?.row.seriesId) agenda.settledLookups.add(key);
+    for (const selection of series) {
+        for (const anchor of selection.anchors.filter(candidate => !findSeries(selection, candidate, index))) {
+            const doubts = lookalikes(selection, anchor, index).filter(({ key }) => !agenda.settledLookups.has(key));
+            if (doubts.length === 0 || state.reading?.failedCalendarIds.includes(anchor.calendarId)) continue;
+            const rows = await rowsAtAnchor(agenda, anchor, state);
+            const anchored = findSeries(selection, anchor, indexEvents(prepareEvents(rows).events));
+            if (anchored) found.push(anchored.event);
+            // A lookalike with another series id isn't this series, so it needn't be looked up again.
+            for (const { key, seriesId } of doubts)
+                if (seriesId !== anchored?.row.seriesId) agenda.settledLookups.add(key);
         }
     }
     return found;
 }
 
-export function followHides(saved: Saved, events: readonly PlanEvent[], liveIds: string[]): Saved {
-    const hides = Object.values(saved.hides);
-    if (hides.length === 0) return saved;
-    const index = indexEvents(events);
-    const live = new Set(liveIds);
-    const changed = hides.map(hide => reanchor(hide, index, live)).filter(hide => hide !== saved.hides[hide.id]);
-    return changed.length > 0 ? put('hides', Object.fromEntries(changed.map(hide => [hide.id, hide])))(saved) : saved;
+/** Points each hide and correction at its event as it is now. */
+export function updateSelections(events: readonly PlanEvent[], liveCalendarIds: string[]): Change {
+    const live = new Set(liveCalendarIds);
+    const moved = <Entry extends Selection>(table: Record<string, Entry>): Record<string, Entry> =>
+        byId(
+            Object.values(table)
+                .map(entry => reanchor(entry, indexEvents(events), live))
+                .filter(entry => entry !== table[entry.id])
+        );
+    return saved => together(put('hides', moved(saved.hides)), put('corrections', moved(saved.corrections)))(saved);
 }

@@ -21,8 +21,8 @@ export interface Insight {
 export const INSIGHTS = content.insights as Insight[];
 
 /** The most telling first. */
-function shapesOf({ load, runs, covers, frame }: DayPlan): DayShape[] {
-    const hour = (hourOfDay: number): number => frame.breakHours.start + (hourOfDay - 8) * HOUR;
+export function shapesOf({ load, runs, covers, frame }: DayPlan): DayShape[] {
+    const hour = (hourOfDay: number): number => frame.noon + (hourOfDay - 12) * HOUR;
     const shapes: [DayShape, boolean][] = [
         ['long-run', load.longestStreakMinutes > 2 * HOUR],
         ['no-lunch-gap', freeGaps(covers.work, { start: hour(11.5), end: hour(14) }, 30).length === 0],

@@ -1,20 +1,30 @@
+import type { Booking } from '@entities/break/booking';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
-import { isCalledOff } from '@shared/lib/calendar/rows';
+import { isCancelled } from '@shared/lib/calendar/rows';
 import { HOUR, lengthOf, MINUTE_MS, toMinute, utcMidnight, type Span } from '@shared/lib/time/minutes';
 
 import { categorize } from './category';
-import { markerReader } from './marker';
-import type { AppEventLink, DayFrame, PlanEvent } from './types';
+import type { DayFrame, HiddenEvent, PlanEvent } from './types';
 
 export interface PreparedEvents {
     /** In order of start. */
     events: PlanEvent[];
+    /** Time taken by events on the write calendar, where that isn't chosen. */
+    blocked: Span[];
     /** Rows with an unreadable date, or an end before their start. */
     skipped: number;
 }
 
+export interface RowRules {
+    bookingOf(row: CalendarEvent): Booking | null;
+    /** Rows on other calendars are not listed or scored, unless they are the user's breaks. */
+    isChosen(calendarId: string): boolean;
+}
+
+const NO_HIDES: readonly HiddenEvent[] = [];
+
 /** Whole minutes, rounded outward; null when the row's times make no sense. */
-export function spanOf(row: CalendarEvent): Span | null {
+export function spanOfRow(row: CalendarEvent): Span | null {
     const from = Date.parse(row.start);
     const to = Date.parse(row.end);
     if (!(from <= to)) return null;
@@ -22,53 +32,85 @@ export function spanOf(row: CalendarEvent): Span | null {
     return { start, end: from === to ? start : Math.ceil(to / MINUTE_MS) };
 }
 
+function eventOf(row: CalendarEvent, { start, end }: Span): PlanEvent {
+    const title = row.title.trim();
+    return {
+        start,
+        end,
+        title,
+        normalizedTitle: title.toLowerCase(),
+        allDay: row.allDay,
+        attendees: 0,
+        automaticCategory: 'admin',
+        keyword: null,
+        category: 'admin',
+        correction: null,
+        settingCalendarId: null,
+        hides: NO_HIDES,
+        booking: null,
+        copies: [row],
+    };
+}
+
+/** Zero for copies of one event. */
+const compareEvents = (a: PlanEvent, b: PlanEvent): number =>
+    a.start - b.start ||
+    a.end - b.end ||
+    Number(a.allDay) - Number(b.allDay) ||
+    (a.normalizedTitle < b.normalizedTitle ? -1 : Number(a.normalizedTitle > b.normalizedTitle));
+
+/** Tells an event from every other in the same read. */
+export const keyOf = ({ start, end, allDay, normalizedTitle }: PlanEvent): string =>
+    `${start} ${end} ${allDay} ${normalizedTitle}`;
+
+/** A decline covers the copies on other calendars too, unless its own calendar also holds a live one. */
+const isDeclined = (copies: CalendarEvent[]): boolean =>
+    copies.some(row => row.declined && !copies.some(other => !other.declined && other.calendarId === row.calendarId));
+
 /** Turns calendar rows into the events that count: one for each title, start and end. */
-export function prepareEvents(rows: readonly CalendarEvent[], links: readonly AppEventLink[] = []): PreparedEvents {
-    const markerOf = markerReader(links);
-    const byKey = new Map<string, PlanEvent>();
-    let skipped = 0;
+export function prepareEvents(rows: readonly CalendarEvent[], rules?: RowRules): PreparedEvents {
+    const { bookingOf, isChosen } = rules ?? { bookingOf: () => null, isChosen: () => true };
+    const prepared: PreparedEvents = { events: [], blocked: [], skipped: 0 };
+    const unmerged: PlanEvent[] = [];
     for (const row of rows) {
-        if (isCalledOff(row)) continue;
-        const span = spanOf(row);
-        if (!span) {
-            skipped++;
-            continue;
-        }
-        const { start, end } = span;
-        const { allDay, attendees } = row;
-        const title = row.title.trim();
-        const name = title.toLowerCase();
-        const key = `${start}${allDay ? '=' : '+'}${end - start} ${name}`;
-        const twin = byKey.get(key);
-        if (twin) {
-            twin.copies.push(row);
-            twin.attendees = Math.max(twin.attendees, attendees);
-            twin.marker ??= markerOf(row);
-        } else {
-            const marker = markerOf(row);
-            byKey.set(key, {
-                key,
-                title,
-                name,
-                start,
-                end,
-                allDay,
-                attendees,
-                marker,
-                category: 'admin',
-                keyword: null,
-                copies: [row],
-            });
-        }
+        if (isCancelled(row)) continue;
+        const span = spanOfRow(row);
+        if (span) unmerged.push(eventOf(row, span));
+        else if (!row.declined && isChosen(row.calendarId)) prepared.skipped++;
     }
-    const events = [...byKey.values()];
-    for (const event of events) Object.assign(event, categorize(event));
-    events.sort((a, b) => a.start - b.start || a.end - b.end || (a.key < b.key ? -1 : 1));
-    return { events, skipped };
+    unmerged.sort(compareEvents);
+
+    const counts = (row: CalendarEvent): boolean =>
+        !row.declined && (isChosen(row.calendarId) || bookingOf(row) !== null);
+    for (let next = 0; next < unmerged.length;) {
+        const event = unmerged[next++]!;
+        while (next < unmerged.length && compareEvents(event, unmerged[next]!) === 0)
+            event.copies.push(unmerged[next++]!.copies[0]);
+        if (!event.copies.every(counts)) {
+            if (isDeclined(event.copies)) continue;
+            const [first, ...others] = event.copies.filter(counts);
+            if (!first) {
+                if (!isDayLong(event)) prepared.blocked.push({ start: event.start, end: event.end });
+                continue;
+            }
+            event.copies = [first, ...others];
+        }
+        for (const row of event.copies) {
+            event.attendees = Math.max(event.attendees, row.attendees);
+            if (!event.booking?.managed) event.booking = bookingOf(row) ?? event.booking;
+        }
+        const { category, keyword } = categorize(event);
+        event.category = event.automaticCategory = category;
+        event.keyword = keyword;
+        prepared.events.push(event);
+    }
+    return prepared;
 }
 
 /** Trips and terms are often typed as timed events. Like all-day ones they are listed, but not scored. */
 export const isDayLong = (event: PlanEvent): boolean => event.allDay || lengthOf(event) >= 23 * HOUR;
+
+export const repeats = (event: PlanEvent): boolean => event.copies.some(row => row.seriesId !== null);
 
 export function fallsOn(event: Span & { allDay: boolean }, day: DayFrame): boolean {
     const start = event.allDay ? utcMidnight(day.date) : day.start;

@@ -1,21 +1,18 @@
+import { BREAKS, type BreakType } from '@entities/break/kinds';
 import type { TimeFormatter } from '@shared/lib/time/format';
-import { lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
+import { lengthOf, type IsoDate, type Minute, type Span } from '@shared/lib/time/minutes';
 
 import { describeBlock, describeRun } from './reasons';
 import type { DayScore } from './score';
-import { earliestStart, roomFor, runsOf } from './spans';
-import type { BreakType, DayFrame, PlanEvent } from './types';
-
-export const BREAKS: Record<BreakType, { name: string; minutes: number; sessionId: string | null }> = {
-    breathing_reset: { name: 'Breathing reset', minutes: 5, sessionId: 'cyclic-sighing' },
-    focus_break: { name: 'Focus break', minutes: 10, sessionId: null },
-    training: { name: 'Training', minutes: 5, sessionId: 'box-breathing' },
-};
+import { earliestStart, freeGaps, roomFor, runsOf, SHORTEST_GAP } from './spans';
+import type { DayFrame, PlanEvent } from './types';
 
 const RUN_NEEDING_RESET = 90;
 const RESET_HELPS_FOR = 90;
 const CLOSE_TO_BLOCK = 15;
+const FOCUS_BREAK_HELPS_FOR = 60;
 const TRAINING_CLEARANCE = 30;
+const TRAINING_GRACE = 60;
 
 export interface DayToFill {
     frame: DayFrame;
@@ -23,115 +20,166 @@ export interface DayToFill {
     /** Visible, timed events. */
     events: readonly PlanEvent[];
     gaps: readonly Span[];
-    /** The app's breaks that nothing has been booked over. */
-    standingBreaks: readonly PlanEvent[];
     now: Minute;
     formatTime: TimeFormatter;
 }
 
-export interface Need {
-    type: BreakType;
-    /** The run's end or the block's start. If that moves, this is a new need. */
-    anchor: Minute;
-    /** The heaviest are kept when the day is over its limit. */
-    weight: number;
-    /** `taken` must not be overlapped; `breaks` are the pauses already in the day. */
-    findStart(taken: readonly Span[], breaks: readonly Span[]): Minute | undefined;
-    reason(slot: Span): string;
-    /** What to say if there is no room; null once the moment has passed. */
-    noRoom(): string | null;
+/** Where a break may go. */
+export interface Room {
+    gaps: readonly Span[];
+    /** Must not be overlapped. */
+    taken: readonly Span[];
+    /** The pauses already in the day, which a training keeps away from. */
+    pauses: readonly Span[];
 }
 
-const isMet = (day: DayToFill, type: BreakType, meets: (event: Span) => boolean): boolean =>
-    day.standingBreaks.some(event => event.marker?.type === type && meets(event));
+export interface Need {
+    id: string;
+    type: BreakType;
+    /** The highest are kept when the day is over its limit. */
+    priority: number;
+    /** Whether a break of this type helps where it sits. */
+    isServedBy(slot: Span): boolean;
+    findStart(room: Room): Minute | undefined;
+    reason(slot: Span): string;
+    /** False once its moment has passed. */
+    isAhead: boolean;
+    /** "a reset soon after 12:00" */
+    describe(): string;
+    /** Said instead of a cause when the day's edge is what leaves no room. */
+    overnightNote?(): string;
+}
 
-function resetNeed(day: DayToFill, run: Span, gap: Span | undefined, weight: number): Need {
+/** `moment` is the run's end or the block's start. If that moves, this is a new need. */
+export const needIdOf = (date: IsoDate, type: BreakType, moment: Minute): string =>
+    `${date}_${type}_${type === 'training' ? 0 : moment}`;
+
+export const parseNeedId = (id: string): { date: IsoDate; moment: Minute } => ({
+    date: id.slice(0, 10),
+    moment: Number(id.split('_').pop()),
+});
+
+/** When the stretch really began, which may be before midnight. */
+const trueStart = (stretch: Span, events: readonly PlanEvent[]): Minute =>
+    events.find(
+        event =>
+            event.category !== 'personal' &&
+            event.category !== 'recovery' &&
+            event.start <= stretch.start &&
+            event.end > stretch.start
+    )?.start ?? stretch.start;
+
+const gapAfter = (run: Span, gaps: readonly Span[]): Span | undefined => gaps.find(gap => gap.start >= run.end);
+
+function resetNeed(day: DayToFill, run: Span, gap: Span | undefined, priority: number): Need {
     const { frame, formatTime } = day;
     const { minutes } = BREAKS.breathing_reset;
     const bounds = { start: earliestStart(day.now), end: run.end + RESET_HELPS_FOR };
-    const runText = (): string => describeRun(run, day.score, day.events);
     return {
+        id: needIdOf(frame.date, 'breathing_reset', run.end),
         type: 'breathing_reset',
-        anchor: run.end,
-        weight,
-        findStart: taken => roomFor(minutes, gap ? [gap] : [], bounds, taken)[0]?.start,
-        reason: () => `after ${runText()}`,
-        noRoom() {
-            if (bounds.start + minutes > Math.min(bounds.end, gap?.end ?? Infinity)) return null;
-            const { start: open, end: close } = frame.breakHours;
-            const hours =
-                run.end < open ? ` from ${formatTime(open)}` : bounds.end > close ? ` before ${formatTime(close)}` : '';
-            return `No free gap${hours} for a reset soon after ${runText()}, ending at ${formatTime(run.end)}`;
+        priority,
+        isServedBy: ({ start, end }) => gap !== undefined && gap.start <= start && start < gap.end && end <= bounds.end,
+        findStart({ gaps, taken }) {
+            const first = gapAfter(run, gaps);
+            return first && roomFor(minutes, [first], bounds, taken)[0]?.start;
         },
+        reason: () => `after ${describeRun(run, day.score, day.events)}`,
+        isAhead: bounds.start + minutes <= Math.min(bounds.end, gap?.end ?? Infinity),
+        describe: () => `a reset soon after ${formatTime(run.end)}`,
+        overnightNote:
+            frame.end - run.end < SHORTEST_GAP
+                ? () =>
+                      `Your work from ${formatTime(trueStart(run, day.events))} fills the rest of the day, so no reset fits after it.`
+                : undefined,
     };
+}
+
+/** Personal time straight after a run is rest enough. */
+function endsInRest(run: Span, { covers }: DayScore): boolean {
+    if (covers.workAndPersonal === covers.work) return false;
+    return covers.workAndPersonal
+        .filter(span => span.end > run.end && span.start < run.end + SHORTEST_GAP)
+        .flatMap(span => freeGaps(covers.work, span))
+        .some(rest => rest.start >= run.end && rest.start < run.end + SHORTEST_GAP);
 }
 
 function resetNeeds(day: DayToFill): Need[] {
     const runs = day.score.runs
-        .filter(run => lengthOf(run) > RUN_NEEDING_RESET)
-        .map(run => ({ run, gap: day.gaps.find(gap => gap.start >= run.end) }));
+        .filter(run => lengthOf(run) > RUN_NEEDING_RESET && !endsInRest(run, day.score))
+        .map(run => ({ run, gap: gapAfter(run, day.gaps) }));
     return runs.flatMap(({ run, gap }) => {
         const sharing = gap ? runs.filter(other => other.gap === gap).map(other => other.run) : [run];
-        if (run !== sharing[sharing.length - 1]) return [];
-        if (gap && isMet(day, 'breathing_reset', ({ start }) => gap.start <= start && start < gap.end)) return [];
-        return [resetNeed(day, run, gap, Math.max(...sharing.map(lengthOf)))];
+        return run === sharing[sharing.length - 1]
+            ? [resetNeed(day, run, gap, Math.max(...sharing.map(lengthOf)))]
+            : [];
     });
 }
 
 function focusBreakNeeds(day: DayToFill): Need[] {
     const [block] = runsOf(day.score.covers.meetings).sort((a, b) => lengthOf(b) - lengthOf(a) || a.start - b.start);
-    if (!block || day.score.workLevel === 'light' || isMet(day, 'focus_break', ({ end }) => end <= block.start))
-        return [];
+    if (!block || day.score.workLevel === 'light') return [];
     const { minutes } = BREAKS.focus_break;
-    const beforeBlock = (): string => `before ${describeBlock(block, day.events, day.formatTime)}`;
+    const bounds = { start: earliestStart(day.now), end: block.start };
+    const meetings = (): PlanEvent[] => day.events.filter(event => event.category === 'meeting');
+    const opensDay = block.start - day.frame.start < minutes;
+    const start = opensDay ? trueStart(block, meetings()) : block.start;
+    const blockName = (): string => describeBlock({ start, end: block.end }, meetings(), day.formatTime);
     return [
         {
+            id: needIdOf(day.frame.date, 'focus_break', block.start),
             type: 'focus_break',
-            anchor: block.start,
-            weight: Number.MAX_SAFE_INTEGER,
-            findStart(taken) {
-                const room = roomFor(
-                    minutes,
-                    day.gaps,
-                    { start: earliestStart(day.now), end: block.start },
-                    taken
-                ).pop();
+            priority: Number.MAX_SAFE_INTEGER,
+            isServedBy: ({ end }) =>
+                end <= block.start &&
+                (block.start - end <= FOCUS_BREAK_HELPS_FOR ||
+                    end === day.gaps.filter(gap => gap.end <= block.start).pop()?.end),
+            findStart({ gaps, taken }) {
+                const room = roomFor(minutes, gaps, bounds, taken).pop();
                 return room && room.end - minutes;
             },
-            reason: slot =>
-                block.start - slot.end > CLOSE_TO_BLOCK ? `last free gap ${beforeBlock()}` : beforeBlock(),
-            noRoom: () => (block.start > day.now ? `No free ${minutes} minutes ${beforeBlock()}` : null),
+            reason: slot => `${block.start - slot.end > CLOSE_TO_BLOCK ? 'last free gap ' : ''}before ${blockName()}`,
+            isAhead: bounds.start + minutes <= start,
+            describe: () => `a focus break before ${blockName()}`,
+            overnightNote: opensDay
+                ? () => `The day opens with ${blockName()}, so no focus break fits first.`
+                : undefined,
         },
     ];
 }
 
 function trainingNeeds(day: DayToFill): Need[] {
-    const { trainingHours: hours, trainingTarget: target } = day.frame;
-    if (day.score.workLevel !== 'high' || isMet(day, 'training', ({ start }) => start >= hours.start)) return [];
+    if (day.score.workLevel !== 'high') return [];
+    const { training } = day.frame;
     const { minutes } = BREAKS.training;
-    const bounds = { start: Math.max(hours.start, earliestStart(day.now)), end: hours.end };
-    const nearestStart = (taken: readonly Span[]): Minute | undefined =>
-        roomFor(minutes, day.gaps, bounds, taken)
-            .map(room => Math.min(Math.max(target, room.start), room.end - minutes))
-            .sort((a, b) => Math.abs(a - target) - Math.abs(b - target) || a - b)[0];
+    const bounds = { start: Math.max(training.start, earliestStart(day.now)), end: training.end };
+    const distance = (start: Minute): number => Math.abs(start - training.target);
+    const nearestStart = (gaps: readonly Span[], taken: readonly Span[]): Minute | undefined =>
+        roomFor(minutes, gaps, bounds, taken)
+            .map(room => Math.min(Math.max(training.target, room.start), room.end - minutes))
+            .sort((a, b) => distance(a) - distance(b) || a - b)[0];
     const withClearance = ({ start, end }: Span): Span => ({
         start: start - TRAINING_CLEARANCE,
         end: end + TRAINING_CLEARANCE,
     });
     return [
         {
+            id: needIdOf(day.frame.date, 'training', 0),
             type: 'training',
-            anchor: 0,
-            weight: Number.MAX_SAFE_INTEGER - 1,
-            findStart: (taken, breaks) => nearestStart([...taken, ...breaks.map(withClearance)]) ?? nearestStart(taken),
-            reason: () => 'late afternoon on a high-load day',
-            noRoom: () =>
-                lengthOf(bounds) >= minutes
-                    ? `No free gap for training between ${day.formatTime(bounds.start)} and ${day.formatTime(bounds.end)}`
-                    : null,
+            priority: Number.MAX_SAFE_INTEGER - 1,
+            isServedBy: ({ start }) => training.start <= start && start < training.end + TRAINING_GRACE,
+            findStart: ({ gaps, taken, pauses }) =>
+                nearestStart(gaps, [...taken, ...pauses.map(withClearance)]) ?? nearestStart(gaps, taken),
+            reason: () => `${training.inAfternoon ? 'late afternoon' : 'late in your break hours'} on a high-load day`,
+            isAhead: lengthOf(bounds) >= minutes,
+            describe: () => `a training between ${day.formatTime(bounds.start)} and ${day.formatTime(bounds.end)}`,
         },
     ];
 }
 
-/** The day's unmet needs, in the order in which they take room. */
+/** The day's needs, met or not, in the order in which they take room. */
 export const needsOf = (day: DayToFill): Need[] => [...resetNeeds(day), ...focusBreakNeeds(day), ...trainingNeeds(day)];
+
+/** A break accepted for a need meets it from anywhere on that day, since the user may have moved it. */
+export const meets = (event: PlanEvent, need: Need): boolean =>
+    event.booking?.type === need.type && (event.booking.needId === need.id || need.isServedBy(event));

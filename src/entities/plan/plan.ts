@@ -1,19 +1,21 @@
 import type { TimeFormatter } from '@shared/lib/time/format';
-import { overlaps, type Minute, type Span } from '@shared/lib/time/minutes';
+import type { Minute, Span } from '@shared/lib/time/minutes';
 
 import { fallsOn, isDayLong } from './events';
-import type { HiddenEvent } from './hides';
+import { meets, needsOf } from './needs';
 import { placeBreaks, type Placement } from './placement';
 import { scoreDay, type DayScore } from './score';
-import { matchSelections } from './selection';
 import { freeGaps } from './spans';
-import type { DayFrame, PlanEvent } from './types';
+import { describeClashOf, findStale, type BookedBreak, type Occupied } from './stale-breaks';
+import type { DayFrame, PlanEvent, StaleBreak } from './types';
+import { closesTime, isHidden } from './user-choices';
 
-export interface PlanInput {
-    /** From `prepareEvents`. */
+export interface PlanInput extends Occupied {
+    /** From `prepareEvents`, then `applyChoices`. */
     events: readonly PlanEvent[];
-    hides: readonly HiddenEvent[];
     dismissed: ReadonlySet<string>;
+    /** Every chosen calendar was read in full. */
+    isComplete: boolean;
     frames: readonly DayFrame[];
     now: Minute;
     formatTime: TimeFormatter;
@@ -25,53 +27,58 @@ export interface DayPlan extends DayScore, Placement {
     events: PlanEvent[];
     /** Visible events that take the whole day or more. */
     dayLong: PlanEvent[];
-    hiddenCount: number;
-    /** The time that hidden events keep closed. */
-    closed: Span[];
-    /** Gaps that hold nothing at all, not even a break or a hidden event. */
+    hidden: PlanEvent[];
+    /** The app's recovery events, hidden ones included. */
+    breaks: BookedBreak[];
+    stale: StaleBreak[];
+    /** Gaps that hold nothing at all, not even a break or time kept closed. */
     freeSlots: Span[];
 }
 
-function planDay(frame: DayFrame, hidden: Map<PlanEvent, HiddenEvent[]>, input: PlanInput): DayPlan {
+function planDay(frame: DayFrame, input: PlanInput): DayPlan {
+    const { now, formatTime, dismissed, blocked } = input;
     const events: PlanEvent[] = [];
     const dayLong: PlanEvent[] = [];
-    const appBreaks: PlanEvent[] = [];
-    const hiddenWork: Span[] = [];
-    const closed: Span[] = [];
-    let hiddenCount = 0;
+    const hidden: PlanEvent[] = [];
+    const recovery: PlanEvent[] = [];
     for (const event of input.events) {
         if (!fallsOn(event, frame)) continue;
-        const hides = hidden.get(event);
-        if (hides) hiddenCount++;
-        else (isDayLong(event) ? dayLong : events).push(event);
-        if (isDayLong(event)) continue;
-        // A hidden break still meets its need; otherwise hiding it would invite a duplicate.
-        const isBreak = event.category === 'recovery';
-        if (isBreak) appBreaks.push(event);
-        if (!hides || (!isBreak && hides.every(hide => hide.allowBreaks))) continue;
-        closed.push({ start: event.start, end: event.end });
-        if (!isBreak) hiddenWork.push(event);
+        (isHidden(event) ? hidden : isDayLong(event) ? dayLong : events).push(event);
+        if (event.category === 'recovery' && !isDayLong(event)) recovery.push(event);
     }
 
     const score = scoreDay(events, frame);
-    const busy = [...score.covers.work, ...hiddenWork];
+    const obstacles = { hidden: hidden.filter(closesTime), writeCalendar: blocked };
+    const busy = [...score.covers.workAndPersonal, ...obstacles.hidden, ...blocked];
     const gaps = freeGaps(busy, frame.breakHours);
-    const standingBreaks = appBreaks.filter(event => !busy.some(span => overlaps(span, event)));
-    const { now, formatTime, dismissed } = input;
+    const day = { frame, score, events, gaps, now, formatTime };
+
+    const needs = needsOf(day);
+    const breaks = recovery.map((event): BookedBreak => {
+        const clash = describeClashOf(event, input, formatTime);
+        return { event, clash, metNeedIds: clash ? [] : needs.filter(need => meets(event, need)).map(({ id }) => id) };
+    });
+    const stale = findStale(breaks, day, input.isComplete);
+    const { suggestions, roomNotes } = placeBreaks(day, { needs, breaks, stale, dismissed, obstacles });
+    const freeSlots = recovery.length > 0 ? freeGaps([...busy, ...recovery], frame.breakHours) : gaps;
+    const { load, breakdown, covers, runs, workLevel } = score;
     return {
-        ...score,
-        ...placeBreaks({ frame, score, events, gaps, standingBreaks, now, formatTime }, appBreaks, dismissed),
         frame,
+        load,
+        breakdown,
+        covers,
+        runs,
+        workLevel,
         events,
         dayLong,
-        hiddenCount,
-        closed,
-        freeSlots: appBreaks.length > 0 ? freeGaps([...busy, ...appBreaks], frame.breakHours) : gaps,
+        hidden,
+        breaks,
+        stale,
+        suggestions,
+        roomNotes,
+        freeSlots,
     };
 }
 
-/** Scores, gaps and suggestions for each day. It reads no clock and changes nothing. */
-export function planDays(input: PlanInput): DayPlan[] {
-    const hidden = matchSelections(input.events, input.hides);
-    return input.frames.map(frame => planDay(frame, hidden, input));
-}
+/** Scores, gaps, suggestions and stale breaks for each day. It reads no clock and changes nothing. */
+export const planDays = (input: PlanInput): DayPlan[] => input.frames.map(frame => planDay(frame, input));

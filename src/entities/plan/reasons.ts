@@ -6,7 +6,7 @@ import { contains, minutesIn } from './spans';
 import type { PlanEvent } from './types';
 
 const isOneEvent = (stretch: Span, events: readonly PlanEvent[]): boolean =>
-    events.some(event => contains(event, stretch));
+    events.some(event => contains(event, stretch) && event.category !== 'personal' && !event.booking);
 
 /** "3h of back-to-back meetings". Each word is used only where it is true of the whole run. */
 export function describeRun(run: Span, { covers }: DayScore, events: readonly PlanEvent[]): string {
@@ -20,7 +20,6 @@ export function describeRun(run: Span, { covers }: DayScore, events: readonly Pl
 }
 
 /** "your 15:00 meetings" */
-export function describeBlock(block: Span, events: readonly PlanEvent[], formatTime: TimeFormatter): string {
-    const meetings = events.filter(event => event.category === 'meeting');
+export function describeBlock(block: Span, meetings: readonly PlanEvent[], formatTime: TimeFormatter): string {
     return `your ${formatTime(block.start)} meeting${isOneEvent(block, meetings) ? '' : 's'}`;
 }

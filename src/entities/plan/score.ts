@@ -1,18 +1,46 @@
 import { lengthOf, type Span } from '@shared/lib/time/minutes';
 
 import { coverOf, minutesIn, runsOf } from './spans';
-import type { Category, DayFrame, DayLoad, Level, PlanEvent, ScorePart } from './types';
+import {
+    USER_CATEGORIES,
+    type Category,
+    type DayFrame,
+    type DayLoad,
+    type Level,
+    type PlanEvent,
+    type ScorePart,
+} from './types';
 
 /** In tenths, so that no floating-point error reaches the rounding. */
-const WEIGHTS: Record<Category, number> = { meeting: 10, focus: 8, admin: 5, recovery: -5 };
-const HEAVIEST_FIRST = ['meeting', 'focus', 'admin', 'recovery'] as const;
+export const WEIGHTS: Record<Category, number> = { meeting: 10, focus: 8, admin: 5, personal: 0, recovery: -5 };
+const HEAVIEST_FIRST = [...USER_CATEGORIES, 'recovery'] as const;
 const TENTHS_PER_POINT = 60;
 const LONG_RUN = 120;
-const RUN_POINTS = 15;
-const TOP_SCORE = 100;
+export const RUN_POINTS = 15;
+export const TOP_SCORE = 100;
 
 /** The day's minutes in merged spans. Each cover takes in the one before it. */
-type Covers = Record<'meetings' | 'meetingsAndFocus' | 'work' | 'everything', Span[]>;
+type Covers = Record<'meetings' | 'meetingsAndFocus' | 'work' | 'workAndPersonal' | 'everything', Span[]>;
+
+/** As much of an event as the score looks at. */
+export type ScoredSpan = Span & Pick<PlanEvent, 'category' | 'booking'>;
+
+const COVER_NAMES: Record<Category, keyof Covers> = {
+    meeting: 'meetings',
+    focus: 'meetingsAndFocus',
+    admin: 'work',
+    personal: 'workAndPersonal',
+    recovery: 'everything',
+};
+
+/** The minutes that this category or a heavier one covers. */
+export const coverFor = (category: Category, covers: Covers): Span[] => covers[COVER_NAMES[category]];
+
+/** A few spans that score as the events under these covers do. */
+export const spansOf = (covers: Covers): ScoredSpan[] =>
+    USER_CATEGORIES.flatMap(category =>
+        coverFor(category, covers).map(({ start, end }) => ({ start, end, category, booking: null }))
+    );
 
 export interface DayScore {
     load: DayLoad;
@@ -29,9 +57,14 @@ const levelOf = (score: number): Level => (score >= 70 ? 'high' : score >= 40 ? 
 const roundedPoints = (tenths: number): number => Math.floor((tenths + TENTHS_PER_POINT / 2) / TENTHS_PER_POINT);
 
 /** A long run earns its points once, or once for every full two hours of meetings in it. */
-function runPoints(run: Span, meetings: Span[]): number {
-    if (lengthOf(run) <= LONG_RUN) return 0;
-    return RUN_POINTS * Math.max(1, Math.floor(minutesIn(meetings, run) / LONG_RUN));
+function runPart(run: Span, meetings: Span[]): ScorePart {
+    const meetingMinutes = minutesIn(meetings, run);
+    return {
+        kind: 'run',
+        run,
+        meetingMinutes,
+        points: RUN_POINTS * Math.max(1, Math.floor(meetingMinutes / LONG_RUN)),
+    };
 }
 
 /** Rounds each category down, then hands the points left over to the largest remainders. */
@@ -43,37 +76,49 @@ function categoryParts(minutes: Record<Category, number>, total: number): ScoreP
     }));
     const remainder = (part: (typeof parts)[number]): number =>
         part.minutes * WEIGHTS[part.kind] - part.points * TENTHS_PER_POINT;
-    const byRemainder = [...parts].sort((a, b) => remainder(b) - remainder(a));
+    const byRemainder = parts.filter(part => remainder(part) > 0).sort((a, b) => remainder(b) - remainder(a));
     for (const part of byRemainder.slice(0, total - sumPoints(parts))) part.points++;
     return parts;
 }
 
 const sumPoints = (parts: ScorePart[]): number => parts.reduce((sum, part) => sum + part.points, 0);
 
-/** `events` are the day's visible, timed events. */
-export function scoreDay(events: readonly PlanEvent[], day: DayFrame): DayScore {
-    const widen = (heavier: Span[], category: Category): Span[] => {
-        const own: Span[] = events.filter(event => event.category === category);
-        return own.length > 0 ? coverOf(own.concat(heavier), day) : heavier;
-    };
-    const meetings = widen([], 'meeting');
-    const meetingsAndFocus = widen(meetings, 'focus');
-    const work = widen(meetingsAndFocus, 'admin');
-    const everything = widen(work, 'recovery');
-    const covers = { meetings, meetingsAndFocus, work, everything };
-    const added = (cover: Span[], heavier: Span[]): number => minutesIn(cover, day) - minutesIn(heavier, day);
-    const minutes: Record<Category, number> = {
-        meeting: added(meetings, []),
-        focus: added(meetingsAndFocus, meetings),
-        admin: added(work, meetingsAndFocus),
-        recovery: added(everything, work),
-    };
-    const tenths = HEAVIEST_FIRST.reduce((sum, category) => sum + minutes[category] * WEIGHTS[category], 0);
+export const uncappedScore = ({ breakdown }: DayScore): number =>
+    sumPoints(breakdown.filter(part => part.kind !== 'cap'));
 
-    const runs = runsOf(covers.work);
-    const runParts = runs
-        .map((run): ScorePart => ({ kind: 'run', run, points: runPoints(run, covers.meetings) }))
-        .filter(part => part.points > 0);
+/** `events` are the day's visible, timed events. */
+export function scoreDay(events: readonly ScoredSpan[], day: DayFrame): DayScore {
+    const spans: Record<Category, Span[]> = { meeting: [], focus: [], admin: [], personal: [], recovery: [] };
+    // A break that the user tagged as load is scored as admin, but is no part of a run.
+    const taggedBreaks: Span[] = [];
+    for (const event of events)
+        (event.booking && event.category === 'admin' ? taggedBreaks : spans[event.category]).push(event);
+
+    const widen = (cover: Span[], more: Span[]): Span[] => (more.length > 0 ? coverOf(more.concat(cover), day) : cover);
+    const meetings = widen([], spans.meeting);
+    const meetingsAndFocus = widen(meetings, spans.focus);
+    const workWithoutBreaks = widen(meetingsAndFocus, spans.admin);
+    const work = widen(workWithoutBreaks, taggedBreaks);
+    const workAndPersonal = widen(work, spans.personal);
+    const covers = {
+        meetings,
+        meetingsAndFocus,
+        work,
+        workAndPersonal,
+        everything: widen(workAndPersonal, spans.recovery),
+    };
+
+    const minutes: Record<Category, number> = { meeting: 0, focus: 0, admin: 0, personal: 0, recovery: 0 };
+    let counted = 0;
+    let tenths = 0;
+    for (const category of HEAVIEST_FIRST) {
+        minutes[category] = minutesIn(coverFor(category, covers), day) - counted;
+        counted += minutes[category];
+        tenths += minutes[category] * WEIGHTS[category];
+    }
+
+    const runs = runsOf(workWithoutBreaks);
+    const runParts = runs.filter(run => lengthOf(run) > LONG_RUN).map(run => runPart(run, meetings));
     const breakdown = [...categoryParts(minutes, roundedPoints(tenths)), ...runParts];
     const total = sumPoints(breakdown);
     const score = Math.min(TOP_SCORE, Math.max(0, total));

@@ -1,50 +1,43 @@
 import { keepIfEqual, pushTo } from '@shared/lib/collections';
 
-import {
-    anchorOf,
-    indexEvents,
-    locate,
-    locateRepeat,
-    typicalRepeat,
-    type EventAnchor,
-    type EventIndex,
-    type Occurrence,
-} from './event-anchor';
-import type { PlanEvent } from './types';
+import { anchorOf, hasTitle, locate, locateRepeat, namesItsSeries } from './event-anchor';
+import { indexEvents, type EventIndex, type Occurrence } from './event-index';
+import { repeats } from './events';
+import type { EventAnchor, PlanEvent, Scope, Selection } from './types';
 
-export type Scope = 'one' | 'series';
+/** Narrowest first. */
+export const SCOPES: readonly Scope[] = ['one', 'series', 'title'];
 
-/** The events that the user picked out, remembered in a way that finds them again after edits. */
-export interface Selection {
-    /** Also salts the title hashes. */
-    id: string;
-    scope: Scope;
-    /** One for each calendar that holds a copy. */
-    anchors: EventAnchor[];
+export const isNarrower = (a: Scope, b: Scope): boolean => SCOPES.indexOf(a) < SCOPES.indexOf(b);
+
+export const saltOf = (selection: Selection): string => selection.salt ?? selection.id;
+
+export function scopesFor(event: PlanEvent): Scope[] {
+    return SCOPES.filter(scope => (scope === 'series' ? repeats(event) : scope === 'one' || event.title !== ''));
 }
 
-export const repeats = (event: PlanEvent): boolean => event.copies.some(row => row.seriesId !== null);
-
-export function selectionOf(id: string, event: PlanEvent, scope: Scope): Selection {
-    return { id, scope, anchors: event.copies.map(row => anchorOf({ event, row }, id)) };
+export function selectionOf(event: PlanEvent, scope: Scope, id: string, salt: string): Selection {
+    const rows = scope === 'title' ? [event.copies[0]] : event.copies;
+    return { id, salt, scope, anchors: rows.map(row => anchorOf({ event, row }, salt)) };
 }
 
-export function findAnchored(selection: Selection, anchor: EventAnchor, index: EventIndex): Occurrence | undefined {
-    return (
-        locate(anchor, index, selection.id) ??
-        (selection.scope === 'series' ? locateRepeat(anchor, index, selection.id) : undefined)
-    );
+/** An occurrence that shows which series this is now, whether or not the anchored one is among these events. */
+export function findSeries(selection: Selection, anchor: EventAnchor, index: EventIndex): Occurrence | undefined {
+    const anchored = locate(anchor, index, saltOf(selection));
+    return anchored && namesItsSeries(anchored.row, anchor) ? anchored : locateRepeat(anchor, index, saltOf(selection));
 }
 
 export function selectedEvents(selection: Selection, index: EventIndex): PlanEvent[] {
     const events = selection.anchors.flatMap(anchor => {
-        const found = findAnchored(selection, anchor, index);
-        if (!found) return [];
-        const { seriesId } = found.row;
-        if (selection.scope === 'one' || seriesId === null) return [found.event];
-        return (index.byId.get(seriesId) ?? []).map(({ event }) => event);
+        if (selection.scope === 'title')
+            return index.withTitle(saltOf(selection), anchor.titleHash).filter(event => !event.booking);
+        const anchored = locate(anchor, index, saltOf(selection)) ?? [];
+        const repeat = selection.scope === 'series' && findSeries(selection, anchor, index);
+        return [anchored, repeat ? index.withId(repeat.row.seriesId ?? repeat.row.id) : []]
+            .flat()
+            .map(({ event }) => event);
     });
-    return [...new Set(events)];
+    return [...new Set(events)].sort((a, b) => a.start - b.start);
 }
 
 /** Each selected event, with the selections that reach it. */
@@ -58,6 +51,38 @@ export function matchSelections<Entry extends Selection>(
     return matches;
 }
 
+/** Whether `wide`, just made from `event`, takes in everything that `narrow` selects. */
+export function absorbs(wide: Selection, event: PlanEvent, narrow: Selection, index: EventIndex): boolean {
+    if (!isNarrower(narrow.scope, wide.scope)) return false;
+    const inView = selectedEvents(narrow, index);
+    if (inView.length > 0) {
+        const covered = selectedEvents(wide, index);
+        return inView.every(other => covered.includes(other));
+    }
+    return narrow.anchors.some(anchor =>
+        wide.scope === 'title'
+            ? hasTitle(anchor, event, saltOf(narrow))
+            : event.copies.some(
+                  row =>
+                      row.seriesId !== null && row.seriesId === anchor.seriesId && row.calendarId === anchor.calendarId
+              )
+    );
+}
+
+function nextAnchor(selection: Selection, anchor: EventAnchor, index: EventIndex): Occurrence | undefined {
+    if (selection.scope === 'one') return locate(anchor, index, saltOf(selection));
+    if (selection.scope === 'title') {
+        const event = selectedEvents(selection, index).pop();
+        return event && { event, row: event.copies[0] };
+    }
+    const anchored = locate(anchor, index, saltOf(selection));
+    // Only this anchor ties a replaced occurrence to its series, so it stays while that is in view.
+    if (anchored && !namesItsSeries(anchored.row, anchor)) return undefined;
+    const found = findSeries(selection, anchor, index);
+    // An edited occurrence has a title of its own and may be deleted alone, so an unedited one is a better anchor.
+    return found?.row.seriesId ? (index.withId(found.row.seriesId).find(({ row }) => !row.edited) ?? found) : undefined;
+}
+
 /** Brings the anchors up to date, so that edits are survived one after another. */
 export function reanchor<Entry extends Selection>(
     selection: Entry,
@@ -65,16 +90,14 @@ export function reanchor<Entry extends Selection>(
     liveCalendarIds: ReadonlySet<string>
 ): Entry {
     const anchors = selection.anchors.map(anchor => {
-        const found = findAnchored(selection, anchor, index);
+        const found = nextAnchor(selection, anchor, index);
         if (!found) return anchor;
         // A copy mustn't take over the anchor of a calendar that is merely switched off.
         const isCopy =
             found.row.calendarId !== anchor.calendarId &&
             liveCalendarIds.has(anchor.calendarId) &&
             selection.anchors.length > 1;
-        return isCopy
-            ? anchor
-            : anchorOf(selection.scope === 'series' ? typicalRepeat(found, index) : found, selection.id);
+        return isCopy ? anchor : keepIfEqual(anchor, anchorOf(found, saltOf(selection)));
     });
-    return keepIfEqual(selection, { ...selection, anchors });
+    return anchors.every((anchor, at) => anchor === selection.anchors[at]) ? selection : { ...selection, anchors };
 }

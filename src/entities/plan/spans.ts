@@ -1,19 +1,20 @@
-import { DAY, lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
+import { lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
 
 /** Anything shorter is neither a free gap nor a pause that ends a run. */
-const SHORTEST_GAP = 10;
+export const SHORTEST_GAP = 10;
 
-// Scratch space for `coverOf`, with room for any day. Allocating it would cost more than a small day's work.
-const reach = new Uint16Array(2 * DAY);
-const starts = new Uint16Array(2 * DAY);
+// Scratch space for `coverOf`, grown as needed. Allocating it each time would cost more than a small day's work.
+let reach = new Uint32Array(0);
+let starts = new Uint32Array(0);
 
 /**
- * The minutes of `within`, a day at most, that the spans cover: merged and in order.
- * Only the furthest reach from each start minute matters, so no more than a day's minutes are ever sorted.
+ * The minutes of `within` that the spans cover: merged and in order.
+ * Only the furthest reach from each start minute matters, so only distinct starts are sorted.
  */
 export function coverOf(spans: readonly Span[], within: Span): Span[] {
     const origin = within.start;
     const size = within.end - origin;
+    if (size > reach.length) [reach, starts] = [new Uint32Array(size), new Uint32Array(size)];
     let count = 0;
     for (let i = 0; i < spans.length; i++) {
         const span = spans[i]!;

@@ -1,22 +1,27 @@
-import { tick, type Agenda } from '@entities/agenda/agenda';
+import type { Agenda, AgendaState } from '@entities/agenda/agenda';
+import { editLocally, type LocalEdit } from '@entities/agenda/local-edit';
 import { selectSuggestions } from '@entities/agenda/plan-selectors';
-import { put, remove } from '@entities/agenda/saved';
-import type { AppEventLink, Marker, Suggestion } from '@entities/plan/types';
-import { requireWriteCalendar, withFreshCalendar, writeBreak } from '@features/book-break/write-break';
+import { dismiss } from '@entities/agenda/saved';
+import type { Suggestion } from '@entities/plan/types';
+import { addition, moveOf, type BreakChange } from '@features/book-break/break-change';
+import { refFor, requireWriteCalendar, writeBreaks } from '@features/book-break/write-break';
+import { countOf } from '@shared/lib/text';
 
 export interface AcceptOutcome {
-    added: AppEventLink[];
+    done: BreakChange[];
     /** The calendar refused these; they stay pending. */
     failed: Suggestion[];
-    /** Not written, because the slot is no longer the one shown. `moved` is the new place, if there is one. */
-    stale: { shown: Suggestion; moved: Suggestion | undefined }[];
+    /** Why it refused the first of them. */
+    error: unknown;
+    /** Not written, because the slot is no longer the one shown. `replacement` is the new place, if there is one. */
+    overtaken: { shown: Suggestion; replacement: Suggestion | undefined }[];
 }
 
-const linkFor = (agenda: Agenda, item: Suggestion): AppEventLink | undefined =>
-    Object.values(agenda.store.get().saved.links).find(({ type, start }) => type === item.type && start === item.start);
+const isBooked = (state: AgendaState, item: Suggestion): boolean =>
+    Object.values(state.saved.links).some(({ type, start }) => type === item.type && start === item.start);
 
 /** The same need at another time, or the nearest new need of its kind if its run or block has moved. */
-function newPlaceOf(
+function replacementOf(
     shown: Suggestion,
     sameKind: Suggestion[],
     seenBefore: readonly Suggestion[]
@@ -26,41 +31,37 @@ function newPlaceOf(
     return sameKind.find(({ id }) => id === shown.id) ?? fresh.sort((a, b) => distance(a) - distance(b))[0];
 }
 
+function changeFor(agenda: Agenda, { id: needId, type, sessionId, start, end, moves }: Suggestion): BreakChange {
+    if (moves) return moveOf(moves.event, { start, end, needId, kept: false });
+    const calendarId = requireWriteCalendar(agenda.store.get()).id;
+    const ref = refFor(agenda, { needId, sessionId });
+    return addition({ ref, type, loadTag: 'recovery', sessionId, needId, calendarId, start, end, kept: false });
+}
+
 /** Writes each suggestion only if a fresh read still offers it at the time that the user saw. */
 export async function acceptSuggestions(agenda: Agenda, shownItems: readonly Suggestion[]): Promise<AcceptOutcome> {
     const seenBefore = selectSuggestions(agenda.store.get());
-    const added: AppEventLink[] = [];
-    const refused: Suggestion[] = [];
-    const stale: AcceptOutcome['stale'] = [];
-    await withFreshCalendar(agenda, async () => {
-        const calendar = requireWriteCalendar(agenda);
+    const overtaken: AcceptOutcome['overtaken'] = [];
+    const accepted = new Map<BreakChange, Suggestion>();
+    const { done, failed } = await writeBreaks(agenda, shownItems, state => {
         for (const shown of shownItems) {
-            tick(agenda);
-            const sameKind = selectSuggestions(agenda.store.get()).filter(
+            const sameKind = selectSuggestions(state).filter(
                 ({ date, type }) => date === shown.date && type === shown.type
             );
             const current = sameKind.find(({ start }) => start === shown.start);
-            if (!current) {
-                if (!linkFor(agenda, shown)) stale.push({ shown, moved: newPlaceOf(shown, sameKind, seenBefore) });
-                continue;
-            }
-            const { id: needId, type, sessionId } = current;
-            const marker: Marker = { ref: agenda.services.newId(), type, loadTag: 'recovery', sessionId, needId };
-            await writeBreak(agenda, marker, current, calendar.id).then(
-                link => added.push(link),
-                () => refused.push(current)
-            );
+            if (current) accepted.set(changeFor(agenda, current), current);
+            else if (!isBooked(state, shown))
+                overtaken.push({ shown, replacement: replacementOf(shown, sameKind, seenBefore) });
         }
+        return [...accepted.keys()];
     });
-    // A write can report failure and still land; the closing read has the last word.
-    added.push(...refused.flatMap(item => linkFor(agenda, item) ?? []));
-    return { added, failed: refused.filter(item => !linkFor(agenda, item)), stale };
+    return { done, failed: failed.map(({ change }) => accepted.get(change)!), error: failed[0]?.error, overtaken };
 }
 
-export function dismissSuggestions(agenda: Agenda, ids: readonly string[]): Promise<void> {
-    const dismissedAt = agenda.store.get().now;
-    return agenda.save(put('dismissals', Object.fromEntries(ids.map(id => [id, { dismissedAt }]))));
+export function dismissSuggestions(agenda: Agenda, items: readonly Suggestion[]): LocalEdit {
+    const change = dismiss(
+        items.map(({ id }) => id),
+        agenda.store.get().now
+    );
+    return editLocally(agenda, change, () => `${countOf(items.length, 'suggestion')} dismissed.`);
 }
-
-export const undoDismissals = (agenda: Agenda, ids: readonly string[]): Promise<void> =>
-    agenda.save(remove('dismissals', ids));

@@ -1,20 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { BREAKS } from '@entities/plan/needs';
-import { BREAK_TYPES, type BreakType } from '@entities/plan/types';
-import { findSession, SESSIONS } from '@entities/training/sessions';
+import { BREAK_TYPES, BREAKS } from '@entities/break/kinds';
+import { SESSIONS } from '@entities/training/sessions';
 import { Choices } from '@shared/ui/choices';
 import { Field } from '@shared/ui/field';
 
-import type { Draft } from './draft';
+import type { DraftForm } from './useDraftForm';
 
-type What = Pick<Draft, 'type' | 'sessionId' | 'minutes'>;
-
-export function whatOf(type: BreakType, sessionId = BREAKS[type].sessionId): What {
-    return { type, sessionId, minutes: findSession(sessionId)?.durationMin ?? BREAKS[type].minutes };
-}
-
-export function WhatFields({ draft, onChange }: { draft: Draft; onChange(what: What): void }): ReactNode {
+export function WhatFields({ form: { draft, change } }: { form: DraftForm }): ReactNode {
     return (
         <>
             <Field label="Type">
@@ -22,7 +15,7 @@ export function WhatFields({ draft, onChange }: { draft: Draft; onChange(what: W
                     label="Type"
                     choices={BREAK_TYPES.map(type => ({ value: type, label: BREAKS[type].name }))}
                     value={draft.type}
-                    onChange={type => onChange(whatOf(type))}
+                    onChange={type => change({ type, sessionId: BREAKS[type].sessionId })}
                 />
             </Field>
             {draft.type === 'training' && (
@@ -31,7 +24,7 @@ export function WhatFields({ draft, onChange }: { draft: Draft; onChange(what: W
                         label="Session"
                         choices={SESSIONS.map(({ id, name }) => ({ value: id, label: name }))}
                         value={draft.sessionId ?? ''}
-                        onChange={id => onChange(whatOf('training', id))}
+                        onChange={sessionId => change({ sessionId })}
                     />
                 </Field>
             )}

@@ -10,19 +10,15 @@ import { Choices } from '@shared/ui/choices';
 import { Field, Stepper } from '@shared/ui/field';
 import { layout } from '@shared/ui/layout';
 
-import { LENGTH_LIMITS, type Draft, type DraftErrors } from './draft';
+import { LENGTH_LIMITS } from './draft';
+import type { DraftForm } from './useDraftForm';
 
 const STEP = 5;
 const stepUp = (minutes: number): number => minutes - (minutes % STEP) + STEP;
 const stepDown = (minutes: number): number => minutes - (minutes % STEP || STEP);
 
-interface Props {
-    draft: Draft;
-    errors: DraftErrors;
-    onChange(change: Partial<Draft>): void;
-}
-
-export function WhenFields({ draft: { start, minutes }, errors, onChange }: Props): ReactNode {
+export function WhenFields({ form: { draft, errors, change } }: { form: DraftForm }): ReactNode {
+    const { start, minutes } = draft;
     const frames = useAgendaState(selectFrames);
     const timeZone = useAgendaState(state => state.timeZone);
     const uses24Hour = useAgendaState(state => state.uses24Hour);
@@ -33,7 +29,7 @@ export function WhenFields({ draft: { start, minutes }, errors, onChange }: Prop
     const setClock = (time: number): void => {
         const next = startAt(date, time);
         // Stepping back into an hour that the clocks skip would land where it started.
-        onChange({ start: next === start ? startAt(date, time - HOUR) : next });
+        change({ start: next === start ? startAt(date, time - HOUR) : next });
     };
     const { min, max } = LENGTH_LIMITS;
     return (
@@ -43,7 +39,7 @@ export function WhenFields({ draft: { start, minutes }, errors, onChange }: Prop
                     label="Date"
                     choices={frames.map(frame => ({ value: frame.date, label: dayName(frame.date, frames[0].date) }))}
                     value={date}
-                    onChange={day => onChange({ start: startAt(day, clock) })}
+                    onChange={day => change({ start: startAt(day, clock) })}
                 />
             </Field>
             <Field label="Start" error={errors.start}>
@@ -71,12 +67,12 @@ export function WhenFields({ draft: { start, minutes }, errors, onChange }: Prop
                     upLabel="Longer"
                     onDown={
                         minutes > min
-                            ? () => onChange({ minutes: minutes <= STEP ? minutes - 1 : stepDown(minutes) })
+                            ? () => change({ minutes: minutes <= STEP ? minutes - 1 : stepDown(minutes) })
                             : undefined
                     }
                     onUp={
                         minutes < max
-                            ? () => onChange({ minutes: minutes < STEP ? minutes + 1 : stepUp(minutes) })
+                            ? () => change({ minutes: minutes < STEP ? minutes + 1 : stepUp(minutes) })
                             : undefined
                     }
                 />

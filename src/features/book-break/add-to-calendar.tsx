@@ -5,7 +5,8 @@ import { selectHasPlan } from '@entities/agenda/plan-selectors';
 import { useGate } from '@features/subscribe/gate';
 import { IconButton } from '@shared/ui/button';
 
-import { AddSheet, type AddRequest } from './AddSheet';
+import { AddSheet } from './AddSheet';
+import type { AddRequest } from './useDraftForm';
 
 const OpenSheetContext = createContext<((request: AddRequest) => void) | null>(null);
 

@@ -1,21 +1,27 @@
-import type { Agenda, AgendaState } from '@entities/agenda/agenda';
+import { tick, type Agenda, type AgendaState, type UnsureWrite } from '@entities/agenda/agenda';
+import type { Recheck } from '@entities/agenda/attendance';
 import { selectWriteCalendar } from '@entities/agenda/calendar-selectors';
-import { readCalendar } from '@entities/agenda/refresh';
-import { put, remove } from '@entities/agenda/saved';
-import { markerPrefix, notesFor, TAG_SYMBOLS } from '@entities/plan/marker';
-import { BREAKS } from '@entities/plan/needs';
-import type { AppEventLink, Marker } from '@entities/plan/types';
-import { findSession } from '@entities/training/sessions';
+import { readCalendar } from '@entities/agenda/read-calendar';
+import { refreshChanges } from '@entities/agenda/refresh';
+import { dismiss, remove, together } from '@entities/agenda/saved';
+import type { Marker } from '@entities/break/marker';
+import { spanOfRow } from '@entities/plan/events';
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
-import { rowFor } from '@shared/lib/calendar/rows';
-import { PlainError } from '@shared/lib/errors';
-import type { Span } from '@shared/lib/time/minutes';
+import { TimeoutError } from '@shared/lib/deadline';
+import { messageOf, PlainError } from '@shared/lib/errors';
+import { logFailure } from '@shared/lib/log';
+import { overlaps, type Span } from '@shared/lib/time/minutes';
+
+import { applyChange } from './apply-change';
+import { isInEffect, reversed, type BreakChange } from './break-change';
 
 const NO_WRITABLE_CALENDAR = 'None of your calendars accepts new events.';
 export const WRITE_FAILED = 'That couldn’t be added to your calendar. Try again.';
+export const CHANGE_FAILED = 'Your calendar couldn’t be changed. Try again.';
+export const WRITE_UNANSWERED = 'Your calendar didn’t answer. If the change still goes through, it will show here.';
 
-export const breakName = ({ type, sessionId }: Pick<Marker, 'type' | 'sessionId'>): string =>
-    (type === 'training' && findSession(sessionId)?.name) || BREAKS[type].name;
+export const describeWriteFailure = (error: unknown, otherwise: string): string =>
+    error instanceof TimeoutError ? WRITE_UNANSWERED : messageOf(error, otherwise);
 
 /** Why nothing can be added to a calendar right now, if that is so. */
 export function selectWriteObstacle(state: AgendaState): string | null {
@@ -23,61 +29,95 @@ export function selectWriteObstacle(state: AgendaState): string | null {
     return state.calendars && !selectWriteCalendar(state) ? NO_WRITABLE_CALENDAR : null;
 }
 
-export function requireWriteCalendar(agenda: Agenda): CalendarSource {
-    const calendar = selectWriteCalendar(agenda.store.get());
+export function requireWriteCalendar(state: AgendaState): CalendarSource {
+    const calendar = selectWriteCalendar(state);
     if (!calendar) throw new PlainError(NO_WRITABLE_CALENDAR);
     return calendar;
 }
 
-/** Gives `write` the calendar's turn and a fresh read, then rereads so that the screens show what it did. */
-export function withFreshCalendar<Result>(agenda: Agenda, write: () => Promise<Result>): Promise<Result> {
-    return agenda.calendarTurn(async () => {
-        await readCalendar(agenda);
-        try {
-            return await write();
-        } finally {
-            await readCalendar(agenda).catch(() => undefined);
-        }
-    });
+/** A second try at a write that timed out takes the same ref, so that a late first one is known for its double. */
+export function refFor(agenda: Agenda, { needId, sessionId }: Pick<Marker, 'needId' | 'sessionId'>): string {
+    const { links } = agenda.store.get().saved;
+    const isSame = ({ marker, timedOut }: UnsureWrite): boolean =>
+        timedOut && marker.needId === needId && marker.sessionId === sessionId && !links[marker.ref];
+    return [...agenda.unsureWrites.values()].find(isSame)?.marker.ref ?? agenda.services.newId();
 }
 
-/** Call inside `withFreshCalendar`. The marker in the notes is the record that counts; the link is rebuilt from it. */
-export async function writeBreak(
-    agenda: Agenda,
-    marker: Marker,
-    { start, end }: Span,
-    calendarId: string
-): Promise<AppEventLink> {
-    const { store } = agenda;
-    const event = {
-        calendarId,
-        title: `${TAG_SYMBOLS[marker.loadTag]} ${breakName(marker)}`,
-        notes: notesFor(marker),
-        start,
-        end,
+export interface WriteOutcome {
+    done: BreakChange[];
+    failed: { change: BreakChange; error: unknown }[];
+}
+
+/** An invitation that was declined may have been accepted since, with no other sign of change. */
+const declinedOver =
+    (slots: readonly Span[]): Recheck =>
+    (row, { attendance }) => {
+        const span = attendance?.declined ? spanOfRow(row) : null;
+        return span !== null && slots.some(slot => overlaps(slot, span));
     };
-    const id = await agenda.services.calendar.createEvent(event);
-    const link = { ...marker, calendarEventId: id, calendarId, start, end, createdAt: store.get().now };
-    // Shown now, so that a failing reread can't leave a booked break on offer.
-    const { reading } = store.get();
-    if (reading) store.set({ reading: { ...reading, rows: [...reading.rows, rowFor(id, event)] } });
-    await agenda.save(put('links', { [link.ref]: link })).catch(() => undefined);
-    return link;
+
+async function applyAll(agenda: Agenda, changes: BreakChange[]): Promise<Map<BreakChange, unknown>> {
+    const errors = new Map<BreakChange, unknown>();
+    let timeout: TimeoutError | undefined;
+    for (const change of changes) {
+        try {
+            // Each further call would wait as long.
+            if (timeout) throw timeout;
+            if (!isInEffect(agenda.store.get(), change)) await applyChange(agenda, change);
+        } catch (error) {
+            logFailure('Writing a break')(error);
+            errors.set(change, error);
+            if (error instanceof TimeoutError) timeout = error;
+        }
+    }
+    void timeout?.ended.then(() => refreshChanges(agenda));
+    return errors;
 }
 
-/** Deletes breaks that the app wrote. The calendar service refuses any event without their marker. */
-export function undoBreaks(agenda: Agenda, links: readonly AppEventLink[]): Promise<void> {
-    return withFreshCalendar(agenda, async () => {
-        for (const written of links) {
-            const link = agenda.store.get().saved.links[written.ref] ?? written;
-            // The link goes first: left behind, it would make this look like the user deleting the break.
-            await agenda.save(remove('links', [link.ref]));
-            try {
-                await agenda.services.calendar.deleteEvent(link.calendarEventId, markerPrefix(link.ref));
-            } catch (error) {
-                await agenda.save(put('links', { [link.ref]: link }));
-                throw error;
-            }
-        }
+/**
+ * The one way to write to the calendar. After a fresh read, `decide` says what is still to be done;
+ * `slots` are the times that it may want. Rejects if that read fails, and then nothing was written.
+ */
+export function writeBreaks(
+    agenda: Agenda,
+    slots: readonly Span[],
+    decide: (state: AgendaState) => BreakChange[]
+): Promise<WriteOutcome> {
+    agenda.waitingWrites++;
+    return agenda.calendarTurn(async () => {
+        agenda.waitingWrites--;
+        await readCalendar(agenda, declinedOver(slots));
+        tick(agenda);
+        const changes = decide(agenda.store.get());
+        if (changes.length === 0) return { done: [], failed: [] };
+        const errors = await applyAll(agenda, changes);
+        // A write can report failure and still land, so a closing read has the last word. If it fails, the state says so.
+        await Promise.allSettled([readCalendar(agenda, () => false)]);
+
+        const state = agenda.store.get();
+        const done = changes.filter(change => !errors.has(change) || isInEffect(state, change));
+        const dismissals = done.flatMap(({ dismisses, revives }) => [
+            dismiss(dismisses, state.now),
+            remove('dismissals', revives),
+        ]);
+        await agenda.save(together(...dismissals)).catch(logFailure('Saving dismissals'));
+        return {
+            done,
+            failed: changes
+                .filter(change => !done.includes(change))
+                .map(change => ({ change, error: errors.get(change) })),
+        };
     });
+}
+
+/** For a write that counts as failed if any part of it did. */
+export function requireDone({ done, failed }: WriteOutcome): BreakChange[] {
+    if (!failed[0]) return done;
+    const { error } = failed[0];
+    throw error instanceof TimeoutError ? new PlainError(WRITE_UNANSWERED, { cause: error }) : error;
+}
+
+/** Safe to try again: what has already been undone is left alone. */
+export async function undoChanges(agenda: Agenda, changes: readonly BreakChange[]): Promise<BreakChange[]> {
+    return requireDone(await writeBreaks(agenda, [], () => changes.map(reversed).reverse()));
 }

@@ -1,8 +1,16 @@
-import type { Agenda } from '@entities/agenda/agenda';
-import { refOf, resolveRef } from '@entities/agenda/calendar-ref';
-import { selectCalendars, selectChosenIds, selectLiveRefs, selectWritable } from '@entities/agenda/calendar-selectors';
-import { refresh } from '@entities/agenda/refresh';
-import { put } from '@entities/agenda/saved';
+import type { Agenda, AgendaState } from '@entities/agenda/agenda';
+import {
+    selectCalendarRef,
+    selectCalendars,
+    selectChosenIds,
+    selectLiveRefs,
+    selectWritable,
+} from '@entities/agenda/calendar-selectors';
+import { editLocally, type LocalEdit } from '@entities/agenda/local-edit';
+import { refresh, refreshChanges } from '@entities/agenda/refresh';
+import { put, type Change } from '@entities/agenda/saved';
+import { candidatesFor, labelOf, resolveRefs, type CalendarRef } from '@entities/calendar/calendar-ref';
+import type { CategoryChoice } from '@entities/plan/types';
 import type { CalendarAccess, CalendarSource } from '@shared/lib/calendar/calendar';
 
 export async function askForAccess(agenda: Agenda): Promise<CalendarAccess> {
@@ -11,15 +19,37 @@ export async function askForAccess(agenda: Agenda): Promise<CalendarAccess> {
     return access;
 }
 
-export async function chooseCalendars(agenda: Agenda, calendars: CalendarSource[], chosen: boolean): Promise<void> {
-    const live = selectLiveRefs(agenda.store.get());
-    await agenda.save(saved => {
-        const others = (saved.settings.selectedCalendars ?? []).filter(
-            ref => !calendars.some(({ id }) => id === resolveRef(ref, live)?.id)
+/** A choice about a calendar replaces the one before, and any that might have meant it or its namesake. */
+function withoutChoicesAbout<Ref extends CalendarRef>(
+    refs: Ref[] = [],
+    calendarIds: string[],
+    live: CalendarRef[]
+): Ref[] {
+    const matches = resolveRefs(refs, live);
+    return refs.filter((ref, index) => {
+        const match = matches[index];
+        return !(match ? [match] : candidatesFor(ref, live).filter(other => !matches.includes(other))).some(({ id }) =>
+            calendarIds.includes(id)
         );
-        return put('settings', { selectedCalendars: chosen ? [...others, ...calendars.map(refOf)] : others })(saved);
     });
-    await refresh(agenda);
+}
+
+export async function chooseCalendars(agenda: Agenda, calendars: CalendarSource[], chosen: boolean): Promise<void> {
+    const state = agenda.store.get();
+    const ids = calendars.map(({ id }) => id);
+    const added = calendars.flatMap(calendar => {
+        const ref = selectCalendarRef(state, calendar.id);
+        return chosen && ref ? { ...ref, label: labelOf(calendar) } : [];
+    });
+    await agenda.save(saved =>
+        put('settings', {
+            selectedCalendars: [
+                ...withoutChoicesAbout(saved.settings.selectedCalendars, ids, selectLiveRefs(state)),
+                ...added,
+            ],
+        })(saved)
+    );
+    await refreshChanges(agenda);
 }
 
 /** Starts from the user's own calendars. Read-only ones tend to be holidays and other people's. */
@@ -29,10 +59,28 @@ export async function preselectCalendars(agenda: Agenda): Promise<void> {
     const own = selectWritable(state);
     await chooseCalendars(
         agenda,
-        own.length > 0 ? own : selectCalendars(state).filter(({ problem }) => problem !== 'hidden'),
+        own.length > 0 ? own : selectCalendars(state).filter(({ problem }) => problem === null),
         true
     );
 }
 
-export const chooseWriteCalendar = (agenda: Agenda, calendar: CalendarSource): Promise<void> =>
-    agenda.save(put('settings', { defaultWriteCalendar: refOf(calendar) }));
+export async function chooseWriteCalendar(agenda: Agenda, { id }: CalendarSource): Promise<void> {
+    await agenda.save(put('settings', { defaultWriteCalendar: selectCalendarRef(agenda.store.get(), id) ?? null }));
+    await refreshChanges(agenda);
+}
+
+export function calendarSettingChange(state: AgendaState, calendarId: string, category: CategoryChoice): Change {
+    const ref = selectCalendarRef(state, calendarId);
+    return saved => {
+        const others = withoutChoicesAbout(saved.settings.calendarSettings, [calendarId], selectLiveRefs(state));
+        return ref ? put('settings', { calendarSettings: [...others, { ...ref, category }] })(saved) : saved;
+    };
+}
+
+/** Stops waiting for a calendar that is gone for good. */
+export function forgetCalendar(agenda: Agenda, { id, titleHash }: CalendarRef): LocalEdit {
+    const isOther = (ref: CalendarRef): boolean => ref.id !== id || ref.titleHash !== titleHash;
+    const change: Change = saved =>
+        put('settings', { selectedCalendars: saved.settings.selectedCalendars?.filter(isOther) ?? [] })(saved);
+    return editLocally(agenda, change, () => 'Calendar forgotten.');
+}

@@ -1,43 +1,73 @@
-import type { Agenda } from '@entities/agenda/agenda';
-import { selectDay } from '@entities/agenda/plan-selectors';
-import { put, remove } from '@entities/agenda/saved';
-import { createHide } from '@entities/plan/hides';
-import type { Scope } from '@entities/plan/selection';
-import type { PlanEvent } from '@entities/plan/types';
+import type { Agenda, AgendaState } from '@entities/agenda/agenda';
+import { editLocally, editScore, titleSalt, type LocalEdit } from '@entities/agenda/local-edit';
+import { selectDays, selectEvents } from '@entities/agenda/plan-selectors';
+import { byId, put, remove, together, type Change } from '@entities/agenda/saved';
+import { indexEvents } from '@entities/plan/event-index';
+import { absorbs, selectionOf } from '@entities/plan/selection';
+import type { PlanEvent, Scope } from '@entities/plan/types';
+import { countOf } from '@shared/lib/text';
 import type { IsoDate } from '@shared/lib/time/minutes';
 
-export interface HideOutcome {
-    hideId: string;
-    /** The change to the day's score, and why if it rose. */
-    message: string;
-    /** If this rejects, the event is already back. */
-    saving: Promise<void>;
+const SUMMARIES: Record<Scope, string> = {
+    one: 'Hidden.',
+    series: 'All repeats hidden.',
+    title: 'All with this title hidden.',
+};
+
+/** A wider hide takes the place of the narrower ones that it covers. */
+export function addHide(
+    agenda: Agenda,
+    event: PlanEvent,
+    scope: Scope,
+    allowBreaks: boolean
+): { id: string; change: Change } {
+    const state = agenda.store.get();
+    const hide = {
+        ...selectionOf(event, scope, agenda.services.newId(), titleSalt(agenda)),
+        allowBreaks,
+        hiddenAt: state.now,
+    };
+    const index = indexEvents(selectEvents(state).events);
+    const absorbed = Object.values(state.saved.hides).filter(other => absorbs(hide, event, other, index));
+    return {
+        id: hide.id,
+        change: together(remove('hides', Object.keys(byId(absorbed))), put('hides', { [hide.id]: hide })),
+    };
 }
 
-function describeChange(before: number, after: number, event: PlanEvent): string {
-    if (after === before) return `Score stays at ${after}.`;
-    const change = `Score ${before} → ${after}.`;
-    if (after < before) return change;
-    return event.category === 'recovery'
-        ? `${change} It rose because that break was lowering it.`
-        : `${change} It rose because one long run became two, and each adds points.`;
+/** `date` is the day whose change of score is reported. */
+export function hideEvent(
+    agenda: Agenda,
+    event: PlanEvent,
+    scope: Scope,
+    date: IsoDate,
+    allowBreaks = false
+): LocalEdit & { hideId: string } {
+    const { id, change } = addHide(agenda, event, scope, allowBreaks);
+    return { ...editScore(agenda, change, date, SUMMARIES[scope]), hideId: id };
 }
 
-/** Takes effect at once, and touches only the app's own database. */
-export function hideEvent(agenda: Agenda, event: PlanEvent, scope: Scope, date: IsoDate): HideOutcome {
-    const score = (): number => selectDay(agenda.store.get(), date)?.load.score ?? 0;
-    const before = score();
-    const hide = createHide(agenda.services.newId(), event, scope, agenda.store.get().now);
-    const saving = agenda.save(put('hides', { [hide.id]: hide }));
-    const what = scope === 'series' ? 'All repeats hidden.' : 'Hidden.';
-    return { hideId: hide.id, saving, message: `${what} ${describeChange(before, score(), event)}` };
-}
+const hiddenCount = (state: AgendaState): number => new Set(selectDays(state).flatMap(day => day.hidden)).size;
 
-export const unhide = (agenda: Agenda, ids: readonly string[]): Promise<void> => agenda.save(remove('hides', ids));
-
-export function allowBreaksDuring(agenda: Agenda, id: string, allowBreaks: boolean): Promise<void> {
-    return agenda.save(saved => {
-        const hide = saved.hides[id];
-        return hide ? put('hides', { [id]: { ...hide, allowBreaks } })(saved) : saved;
+export function unhide(agenda: Agenda, ids: readonly string[]): LocalEdit {
+    const before = hiddenCount(agenda.store.get());
+    return editLocally(agenda, remove('hides', ids), state => {
+        const returned = before - hiddenCount(state);
+        return returned > 0
+            ? `${countOf(returned, 'event')} back in your feed.`
+            : 'Unhidden. Nothing changes in the days shown.';
     });
 }
+
+const setAllowBreaks =
+    (id: string, allowBreaks: boolean): Change =>
+    saved => {
+        const hide = saved.hides[id];
+        return hide ? put('hides', { [id]: { ...hide, allowBreaks } })(saved) : saved;
+    };
+
+export const allowBreaksDuring = (agenda: Agenda, id: string, allowBreaks: boolean): Promise<void> =>
+    agenda.save(setAllowBreaks(id, allowBreaks));
+
+export const openHiddenTime = (agenda: Agenda, id: string): LocalEdit =>
+    editLocally(agenda, setAllowBreaks(id, true), () => 'Breaks may now go in its time.');

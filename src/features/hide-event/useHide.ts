@@ -1,35 +1,34 @@
 import { useCallback } from 'react';
 
 import { useAgenda } from '@entities/agenda/agenda-context';
-import type { Scope } from '@entities/plan/selection';
-import type { PlanEvent } from '@entities/plan/types';
+import { useShowEdit } from '@entities/agenda/useShowEdit';
+import { isDayLong } from '@entities/plan/events';
+import type { PlanEvent, Scope } from '@entities/plan/types';
 import { useGate } from '@features/subscribe/gate';
-import { messageOf } from '@shared/lib/errors';
 import { pulse } from '@shared/lib/haptics';
 import type { IsoDate } from '@shared/lib/time/minutes';
-import { useShowToast } from '@shared/ui/toast';
-import { useAttempt } from '@shared/ui/useAction';
 
-import { hideEvent, unhide } from './hide';
+import { hideEvent, openHiddenTime } from './hide';
 
-export type Hide = (event: PlanEvent, scope: Scope) => void;
+export type Hide = (event: PlanEvent, scope: Scope, isFree?: boolean) => void;
 
 /** `date` is the day whose change of score the toast reports. */
 export function useHide(date: IsoDate): Hide {
     const agenda = useAgenda();
     const gate = useGate();
-    const show = useShowToast();
-    const attempt = useAttempt();
+    const showEdit = useShowEdit();
     return useCallback(
-        (event, scope) =>
+        (event, scope, isFree = false) =>
             gate({ kind: 'hide' }, () => {
                 pulse('medium');
-                const { hideId, message, saving } = hideEvent(agenda, event, scope, date);
-                show({ message, undo: () => void attempt(unhide(agenda, [hideId])) });
-                saving.catch((error: unknown) =>
-                    show({ message: `That event couldn’t be hidden. ${messageOf(error, 'Try again.')}`, isError: true })
-                );
+                const edit = hideEvent(agenda, event, scope, date, isFree);
+                const openTime = (): void =>
+                    showEdit(openHiddenTime(agenda, edit.hideId), 'Its time is closed to breaks again.');
+                showEdit(edit, 'It is back in your feed.', {
+                    action: isFree || isDayLong(event) ? undefined : { label: 'I’m free then', onPress: openTime },
+                    failure: 'That event couldn’t be hidden.',
+                });
             }),
-        [agenda, attempt, date, gate, show]
+        [agenda, date, gate, showEdit]
     );
 }

@@ -1,69 +1,83 @@
 import { tick, type Agenda, type AgendaState } from '@entities/agenda/agenda';
-import { selectFormatTime } from '@entities/agenda/plan-selectors';
 import { put } from '@entities/agenda/saved';
-import { breakName } from '@features/book-break/write-break';
+import { TimeoutError } from '@shared/lib/deadline';
 import { PlainError } from '@shared/lib/errors';
+import { logFailure } from '@shared/lib/log';
 import type { Reminder } from '@shared/lib/notifier/notifier';
-import { formatDuration } from '@shared/lib/time/format';
-import { lengthOf } from '@shared/lib/time/minutes';
+import { countOf } from '@shared/lib/text';
 
-const LEAD_MINUTES = 5;
+import { isForUnseenBreak, selectWantedReminders } from './wanted-reminders';
+
 /** iOS keeps at most 64. */
 const MOST_SCHEDULED = 60;
 
-function remindersFor(state: AgendaState): Reminder[] {
-    return Object.values(state.saved.links)
-        .filter(link => link.start > state.now)
-        .sort((a, b) => a.start - b.start)
-        .slice(0, MOST_SCHEDULED)
-        .map(link => ({
-            id: link.ref,
-            at: link.start - LEAD_MINUTES,
-            title: breakName(link),
-            // The start time is spelled out because Android may deliver late.
-            body: `Starts at ${selectFormatTime(state)(link.start)} and takes ${formatDuration(lengthOf(link))}.`,
-            sessionId: link.sessionId,
-        }));
+export const NOTIFICATIONS_OFF = 'Notifications are off for this app. Allow them in your phone’s settings.';
+
+const isAmong = (reminders: Reminder[], { id, body }: Reminder): boolean =>
+    reminders.some(other => other.id === id && other.body === body);
+
+/** After a call that doesn't answer, the rest count as failed, since each would wait as long. */
+async function countFailures(reminders: Reminder[], call: (reminder: Reminder) => Promise<void>): Promise<number> {
+    let failures = reminders.length;
+    for (const reminder of reminders) {
+        try {
+            await call(reminder);
+            failures--;
+        } catch (error) {
+            logFailure('Changing a reminder')(error);
+            if (error instanceof TimeoutError) break;
+        }
+    }
+    return failures;
 }
 
-/** Makes the scheduled reminders match the links. It never rejects: what fails is put right by the next call. */
-export function syncReminders(agenda: Agenda): Promise<void> {
+/** Resolves to what the user should be told, if anything. */
+async function matchReminders(agenda: Agenda): Promise<string | null> {
     const { notifier } = agenda.services;
-    const ignore = (): void => undefined;
-    return agenda
-        .reminderTurn(async () => {
-            const on = agenda.store.get().saved.settings.remindersOn && (await notifier.hasPermission());
-            const scheduled = await notifier.scheduled();
-            const now = tick(agenda);
-            const wanted = on ? remindersFor(agenda.store.get()) : [];
-            const same = (a: Reminder, b: Reminder): boolean => a.id === b.id && a.at === b.at && a.body === b.body;
-            for (const old of scheduled)
-                if (!wanted.some(reminder => same(reminder, old))) await notifier.cancel(old.id).catch(ignore);
-            for (const reminder of wanted)
-                if (reminder.at > now && !scheduled.some(old => same(reminder, old)))
-                    await notifier.schedule(reminder).catch(ignore);
-        })
-        .catch(ignore);
+    const isAllowed = await notifier.hasPermission();
+    const scheduled = await notifier.scheduled();
+    const now = tick(agenda);
+    const state = agenda.store.get();
+    const { remindersOn } = state.saved.settings;
+    const wanted = remindersOn ? selectWantedReminders(state) : [];
+    const coming = wanted.filter(({ at }) => at > now).slice(0, MOST_SCHEDULED);
+
+    const unwanted = scheduled.filter(old => !isAmong(wanted, old) && !(remindersOn && isForUnseenBreak(old, state)));
+    const notCancelled = await countFailures(unwanted, ({ id }) => notifier.cancel(id));
+    if (!isAllowed) return coming.length > 0 ? `You won’t be reminded of your breaks. ${NOTIFICATIONS_OFF}` : null;
+    const notSet = await countFailures(
+        coming.filter(reminder => !isAmong(scheduled, reminder)),
+        notifier.schedule
+    );
+    if (notSet > 0) return `${countOf(notSet, 'reminder')} couldn’t be set.`;
+    return notCancelled > 0 ? `${countOf(notCancelled, 'old reminder')} couldn’t be cancelled.` : null;
 }
 
-/** Keeps reminders in step with every change to the links, the setting or the way times are written. */
+/** Makes the scheduled reminders match the breaks. It never rejects: a failure goes into the state. */
+export function syncReminders(agenda: Agenda): Promise<void> {
+    return agenda.reminderTurn(async () => {
+        const reminderProblem = await matchReminders(agenda).catch((error: unknown) => {
+            logFailure('Checking reminders')(error);
+            return agenda.store.get().saved.settings.remindersOn ? 'Your reminders couldn’t be checked.' : null;
+        });
+        agenda.store.set({ reminderProblem });
+    });
+}
+
+/** Keeps reminders in step with the breaks, the setting and the way times are written. */
 export function watchReminders(agenda: Agenda): () => void {
-    const inputs = (state: AgendaState): unknown[] => [
-        state.saved.links,
-        state.saved.settings.remindersOn,
-        state.timeZone,
-        state.uses24Hour,
-    ];
+    const inputs = (state: AgendaState): string =>
+        state.saved.settings.remindersOn
+            ? JSON.stringify([selectWantedReminders(state), Object.keys(state.saved.links).length])
+            : '';
     let last = inputs(agenda.store.get());
     return agenda.store.subscribe(() => {
         const next = inputs(agenda.store.get());
-        if (next.every((input, index) => input === last[index])) return;
+        if (next === last) return;
         last = next;
         void syncReminders(agenda);
     });
 }
-
-export const NOTIFICATIONS_OFF = 'Notifications are off for this app. Allow them in your phone’s settings.';
 
 export async function switchReminders(agenda: Agenda, remindersOn: boolean): Promise<void> {
     if (remindersOn && !(await agenda.services.notifier.requestPermission())) throw new PlainError(NOTIFICATIONS_OFF);

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { tick, type Agenda } from '@entities/agenda/agenda';
 import { selectToday } from '@entities/agenda/plan-selectors';
-import { refresh } from '@entities/agenda/refresh';
+import { refresh, refreshChanges } from '@entities/agenda/refresh';
 import { syncReminders, watchReminders } from '@features/reminders/reminders';
 import { checkEntitlement, markClock } from '@features/subscribe/subscription';
 import { pauseDeadlines } from '@shared/lib/deadline';
@@ -25,7 +25,7 @@ function stayCurrent(agenda: Agenda): () => void {
         const before = store.get();
         const now = tick(agenda);
         const newDays = selectToday(before) !== selectToday(store.get()) || before.timeZone !== store.get().timeZone;
-        if (newDays || now % REREAD_MINUTES === 0) void refresh(agenda);
+        if (newDays || now % REREAD_MINUTES === 0) void refreshChanges(agenda);
         if (newDays) void checkEntitlement(agenda);
         void markClock(agenda);
         waitForNextMinute();

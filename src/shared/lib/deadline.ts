@@ -1,8 +1,12 @@
 const ALLOWED_SECONDS = 15;
 
 export class TimeoutError extends Error {
-    constructor() {
+    /** Resolves if the call ends after all, however it ends. */
+    readonly ended: Promise<unknown>;
+
+    constructor(call: Promise<unknown>) {
         super(`No answer within ${ALLOWED_SECONDS} seconds`);
+        this.ended = Promise.allSettled([call]);
     }
 }
 
@@ -20,7 +24,7 @@ export function withDeadline<Answer>(call: Promise<Answer>): Promise<Answer> {
         const timer = setInterval(() => {
             if (paused || --secondsLeft > 0) return;
             clearInterval(timer);
-            reject(new TimeoutError());
+            reject(new TimeoutError(call));
         }, 1000);
         call.finally(() => clearInterval(timer)).then(resolve, reject);
     });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
@@ -19,6 +19,8 @@ interface Common {
     onPress(): void;
     variant?: keyof typeof VARIANTS;
     disabled?: boolean;
+    /** Its work is under way, so it shows a spinner and takes no press. */
+    busy?: boolean;
 }
 
 function useLook(variant: keyof typeof VARIANTS): { ink: Tone; surface: ViewStyle } {
@@ -29,6 +31,8 @@ function useLook(variant: keyof typeof VARIANTS): { ink: Tone; surface: ViewStyl
         surface: { backgroundColor: fill && palette[fill], borderColor: line ? palette[line] : 'transparent' },
     };
 }
+
+const Spinner = ({ tone }: { tone: Tone }): ReactNode => <ActivityIndicator aria-hidden color={usePalette()[tone]} />;
 
 interface ButtonProps extends Common {
     small?: boolean;
@@ -54,7 +58,7 @@ export function Button({
             style={[styles.pill, small ? styles.small : styles.regular, surface, style]}
             {...press}
         >
-            {icon && <Icon name={icon} tone={ink} size={18} />}
+            {press.busy ? <Spinner tone={ink} /> : icon && <Icon name={icon} tone={ink} size={18} />}
             <Text variant={small ? 'label' : 'strong'} tone={ink} center style={layout.shrink}>
                 {label}
             </Text>
@@ -82,7 +86,7 @@ export function IconButton({
             style={[styles.pill, surface, { width: size, height: size }]}
             {...press}
         >
-            <Icon name={icon} tone={ink} size={size / 2} />
+            {press.busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} size={size / 2} />}
         </Tappable>
     );
 }

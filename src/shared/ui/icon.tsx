@@ -1,11 +1,14 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -21,6 +24,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
@@ -31,14 +35,17 @@ import { usePalette, type Tone } from './theme';
 
 // One import each: the package's root would add every icon to the bundle.
 const ICONS = {
+    ArrowRightLeft,
     Bell,
     BookOpen,
     CalendarDays,
     CalendarOff,
     CalendarPlus,
     Check,
+    ChevronDown,
     ChevronLeft,
     ChevronRight,
+    Clock,
     CreditCard,
     ExternalLink,
     EyeOff,
@@ -54,6 +61,7 @@ const ICONS = {
     Settings,
     ShieldCheck,
     Sun,
+    Tag,
     Trash2,
     TriangleAlert,
     Wind,

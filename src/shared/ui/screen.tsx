@@ -14,6 +14,8 @@ interface ScreenProps {
     /** Shown in lower case with a full stop. */
     title?: string;
     leave?: 'back' | 'close';
+    /** A small sign of progress, in a corner of the header. */
+    status?: ReactNode;
     /** Floats at the bottom right. */
     floating?: ReactNode;
     /** Pinned below the content. */
@@ -21,12 +23,13 @@ interface ScreenProps {
     children: ReactNode;
 }
 
-function Header({ title, leave }: Pick<ScreenProps, 'title' | 'leave'>): ReactNode {
+function Header({ title, leave, status }: Pick<ScreenProps, 'title' | 'leave' | 'status'>): ReactNode {
     const { goBack } = useNavigation();
+    const corner = Boolean(leave || status) && styles.corner;
     return (
         <View style={styles.header}>
-            <View style={leave && styles.corner}>
-                {leave === 'back' && <IconButton icon="ChevronLeft" label="Back" onPress={goBack} />}
+            <View style={corner}>
+                {leave === 'back' ? <IconButton icon="ChevronLeft" label="Back" onPress={goBack} /> : status}
             </View>
             <View style={layout.fill}>
                 {title && (
@@ -35,14 +38,15 @@ function Header({ title, leave }: Pick<ScreenProps, 'title' | 'leave'>): ReactNo
                     </Text>
                 )}
             </View>
-            <View style={leave && styles.corner}>
+            <View style={corner}>
+                {leave === 'back' && status}
                 {leave === 'close' && <IconButton icon="X" label="Close" onPress={goBack} />}
             </View>
         </View>
     );
 }
 
-export function Screen({ title, leave, floating, footer, children }: ScreenProps): ReactNode {
+export function Screen({ title, leave, status, floating, footer, children }: ScreenProps): ReactNode {
     const insets = useSafeAreaInsets();
     const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
     const focused = useIsFocused();
@@ -50,7 +54,7 @@ export function Screen({ title, leave, floating, footer, children }: ScreenProps
     return (
         // In a browser, a covered tab would stay in the keyboard's path.
         <View style={[layout.fill, frame, Platform.OS === 'web' && !focused && styles.covered]}>
-            {(title || leave) && <Header title={title} leave={leave} />}
+            {(title || leave) && <Header title={title} leave={leave} status={status} />}
             <View style={layout.fill}>
                 {children}
                 <View style={[styles.overlay, { bottom: footer ? SPACE.sm : SPACE.lg + homeBar }]}>

@@ -11,6 +11,8 @@ const TARGET = { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET };
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
     onPress(): void;
     haptic?: 'light' | 'medium';
+    /** Takes no press, but isn't dimmed. */
+    busy?: boolean;
     style?: StyleProp<ViewStyle>;
     children: ReactNode;
 }
@@ -25,7 +27,7 @@ const pressOnSpace = (press: () => void): object => ({
 });
 
 /** Anything that can be pressed: a thumb-sized target that springs and gives a haptic. */
-export function Tappable({ onPress, haptic = 'light', style, disabled, ...props }: Props): ReactNode {
+export function Tappable({ onPress, haptic = 'light', style, disabled, busy, ...props }: Props): ReactNode {
     const scale = useSharedValue(1);
     const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
     const press = (): void => {
@@ -34,9 +36,10 @@ export function Tappable({ onPress, haptic = 'light', style, disabled, ...props 
     };
     return (
         <SpringPressable
-            {...(Platform.OS === 'web' && props.role && !disabled && pressOnSpace(press))}
+            {...(Platform.OS === 'web' && props.role && !disabled && !busy && pressOnSpace(press))}
             role="button"
-            disabled={disabled}
+            disabled={disabled || busy}
+            aria-busy={busy}
             onPressIn={() => scale.set(withSpring(0.97, PRESS_SPRING))}
             onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
             onPress={press}

@@ -1,6 +1,8 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
+import { messageOf } from '../lib/errors';
+import { logFailure } from '../lib/log';
 import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { layout } from './layout';
@@ -11,11 +13,18 @@ import { RADIUS, SPACE, usePalette } from './theme';
 export interface Toast {
     message: string;
     isError?: boolean;
-    undo?(): void;
+    /** Stays until the next toast replaces it. */
+    isProgress?: boolean;
+    /** A next step that is offered beside Undo. */
+    action?: { label: string; onPress(): void };
+    /** Resolves to a sentence on what it did. It must be safe to call again after a failure. */
+    undo?(): Promise<string>;
 }
 
+type ShowToast = (toast: Toast | null) => void;
+
 const ToastContext = createContext<Toast | null>(null);
-const ShowToastContext = createContext<((toast: Toast | null) => void) | null>(null);
+const ShowToastContext = createContext<ShowToast | null>(null);
 
 const READING_MS_PER_CHARACTER = 50;
 const SHORTEST_MS = 6000;
@@ -26,7 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         if (!toast) return undefined;
         // iOS has no live regions.
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-        if (toast.isError) return undefined;
+        if (toast.isError || toast.isProgress) return undefined;
         const timer = setTimeout(() => setToast(null), SHORTEST_MS + toast.message.length * READING_MS_PER_CHARACTER);
         return () => clearTimeout(timer);
     }, [toast]);
@@ -37,10 +46,24 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     );
 }
 
-export function useShowToast(): (toast: Toast | null) => void {
+export function useShowToast(): ShowToast {
     const show = useContext(ShowToastContext);
     if (!show) throw new Error('useShowToast needs a ToastProvider above it');
     return show;
+}
+
+async function runUndo(undo: () => Promise<string>, show: ShowToast): Promise<void> {
+    show({ message: 'Undoing…', isProgress: true });
+    try {
+        show({ message: await undo() });
+    } catch (error) {
+        logFailure('Undoing')(error);
+        show({
+            message: `That couldn’t be undone. ${messageOf(error, '')}`.trim(),
+            isError: true,
+            action: { label: 'Try Again', onPress: () => void runUndo(undo, show) },
+        });
+    }
 }
 
 /** The focused screen draws the toast, which keeps it off that screen's buttons. An error stays until closed. */
@@ -48,24 +71,28 @@ export function ToastSlot(): ReactNode {
     const toast = useContext(ToastContext);
     const show = useShowToast();
     const palette = usePalette();
-    const stacked = useLargeText();
+    const largeText = useLargeText();
     if (!toast) return null;
-    const undo = (): void => {
+    const { message, isError, action, undo } = toast;
+    const act = (): void => {
         show(null);
-        toast.undo?.();
+        action?.onPress();
     };
     return (
         <View
             style={[
                 styles.toast,
-                { backgroundColor: palette.background, borderColor: toast.isError ? palette.error : palette.stone },
+                { backgroundColor: palette.background, borderColor: isError ? palette.error : palette.stone },
             ]}
         >
-            {toast.isError && <Icon name="TriangleAlert" tone="error" />}
-            <Text variant="caption" role="alert" aria-live="polite" style={stacked ? styles.ownLine : layout.fill}>
-                {toast.message}
-            </Text>
-            {toast.undo && <Button small label="Undo" onPress={undo} />}
+            <View style={[layout.row, largeText || action ? styles.ownLine : layout.fill]}>
+                {isError && <Icon name="TriangleAlert" tone="error" />}
+                <Text variant="caption" role="alert" aria-live="polite" style={layout.fill}>
+                    {message}
+                </Text>
+            </View>
+            {action && <Button small variant="outline" label={action.label} onPress={act} />}
+            {undo && <Button small label="Undo" onPress={() => void runUndo(undo, show)} />}
             <IconButton icon="X" label="Close message" onPress={() => show(null)} />
         </View>
     );
@@ -86,5 +113,5 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         boxShadow: '0 4px 24px #00000026',
     },
-    ownLine: { width: '100%' },
+    ownLine: { width: '100%', paddingRight: SPACE.md },
 });

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { messageOf } from '../lib/errors';
+import { logFailure } from '../lib/log';
 import { useShowToast } from './toast';
 
 export type Attempt = (work: Promise<unknown>, failure?: string) => Promise<void>;
@@ -13,6 +14,7 @@ export function useAttempt(): Attempt {
             try {
                 await work;
             } catch (error) {
+                logFailure('An action')(error);
                 show({ message: messageOf(error, failure), isError: true });
             }
         },

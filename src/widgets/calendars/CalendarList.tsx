@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
 import {
@@ -19,6 +20,7 @@ import { Text } from '@shared/ui/text';
 import { useAttempt } from '@shared/ui/useAction';
 
 import { AccessCard } from './AccessCard';
+import { CalendarSettingRow } from './CalendarSettingRow';
 
 const PROBLEMS = {
     hidden: 'Hidden in your calendar app, so no events can be read',
@@ -33,12 +35,16 @@ interface Props {
     kind: 'switch' | 'radio';
     isOn(calendar: CalendarSource): boolean;
     onPick(calendar: CalendarSource): Promise<void>;
+    /** Shown under a calendar's row. */
+    renderExtra?(calendar: CalendarSource): ReactNode;
 }
 
-function CalendarList({ intro, empty, calendars, kind, isOn, onPick }: Props): ReactNode {
+function CalendarList({ intro, empty, calendars, kind, isOn, onPick, renderExtra }: Props): ReactNode {
     const agenda = useAgenda();
     const attempt = useAttempt();
-    const { access, readError, calendars: loaded } = useAgendaState(state => state);
+    const access = useAgendaState(state => state.access);
+    const readError = useAgendaState(state => state.readError);
+    const loaded = useAgendaState(state => state.calendars !== null);
     if (access && access !== 'granted') return <AccessCard />;
     if (!loaded && !readError) return <Waiting label="Finding your calendars" />;
     if (calendars.length === 0)
@@ -58,35 +64,40 @@ function CalendarList({ intro, empty, calendars, kind, isOn, onPick }: Props): R
             </Text>
             <ListGroup>
                 {calendars.map(calendar => (
-                    <ListRow
-                        key={calendar.id}
-                        kind={kind}
-                        title={shorten(calendar.title, 80)}
-                        detail={
-                            shorten(calendar.source, 80) + (calendar.problem ? `\n${PROBLEMS[calendar.problem]}` : '')
-                        }
-                        leading={<ColorDot color={calendar.color} />}
-                        on={isOn(calendar)}
-                        onPress={() => void attempt(onPick(calendar))}
-                    />
+                    <View key={calendar.id}>
+                        <ListRow
+                            kind={kind}
+                            title={shorten(calendar.title, 80)}
+                            detail={
+                                shorten(calendar.source, 80) +
+                                (calendar.problem ? `\n${PROBLEMS[calendar.problem]}` : '')
+                            }
+                            leading={<ColorDot color={calendar.color} />}
+                            on={isOn(calendar)}
+                            onPress={() => void attempt(onPick(calendar))}
+                        />
+                        {renderExtra?.(calendar)}
+                    </View>
                 ))}
             </ListGroup>
         </>
     );
 }
 
-export function CalendarSwitches(): ReactNode {
+/** Onboarding leaves out what each calendar counts as. */
+export function CalendarSwitches({ withSettings = false }: { withSettings?: boolean }): ReactNode {
     const agenda = useAgenda();
     const chosenIds = useAgendaState(selectChosenIds);
     const isOn = ({ id }: CalendarSource): boolean => chosenIds.includes(id);
     return (
         <CalendarList
-            intro="Choose the calendars that count toward your load. Breaks added by this app are found on any calendar."
+            intro="Choose the calendars that count toward your load."
             empty="This phone has no calendars"
             calendars={useAgendaState(selectCalendars)}
             kind="switch"
             isOn={isOn}
             onPick={calendar => chooseCalendars(agenda, [calendar], !isOn(calendar))}
+            renderExtra={calendar => withSettings && isOn(calendar) && <CalendarSettingRow calendar={calendar} />}
         />
     );
 }
@@ -96,7 +107,7 @@ export function WriteCalendarChoice(): ReactNode {
     const current = useAgendaState(selectWriteCalendar);
     return (
         <CalendarList
-            intro="The breaks that you accept are added here."
+            intro="The breaks that you accept are added here, and keep clear of its events."
             empty="None of your calendars accepts new events"
             calendars={useAgendaState(selectWritable)}
             kind="radio"

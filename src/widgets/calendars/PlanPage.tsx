@@ -3,16 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { selectEvents, selectHasPlan, selectStatus } from '@entities/agenda/plan-selectors';
+import { selectHasPlan, selectStatus } from '@entities/agenda/plan-selectors';
 import { refresh } from '@entities/agenda/refresh';
-import { describeStart } from '@entities/agenda/describe-when';
-import { describeSkipped } from '@entities/plan/wording';
 import { Button } from '@shared/ui/button';
 import { MessageCard, Waiting } from '@shared/ui/message-card';
-import { Notice } from '@shared/ui/notice';
 import { Page } from '@shared/ui/screen';
 
 import { AccessCard } from './AccessCard';
+import { CalendarProblemCards } from './CalendarProblemCards';
+import { ReadNotices, SetAsideNotice } from './ReadNotices';
 
 /** Stands in for the plan when there is none to show, and says what to do about it. */
 export function NoPlanCard(): ReactNode {
@@ -22,6 +21,7 @@ export function NoPlanCard(): ReactNode {
     const readError = useAgendaState(state => state.readError);
     const openCalendars = (): void => navigation.navigate('Calendars');
     if (status === 'no-access') return <AccessCard />;
+    if (status === 'calendars-unseen') return <CalendarProblemCards />;
     if (status === 'no-calendar')
         return (
             <MessageCard
@@ -41,24 +41,6 @@ export function NoPlanCard(): ReactNode {
     );
 }
 
-/** Says when the days shown are old, or leave something out. */
-export function ReadNotices(): ReactNode {
-    const agenda = useAgenda();
-    const skipped = useAgendaState(state => selectEvents(state).skipped);
-    const stale = useAgendaState(
-        state =>
-            state.readError &&
-            state.reading &&
-            `${state.readError} This is how it looked ${describeStart(state.reading.readAt, state)}. Tap to try again.`
-    );
-    return (
-        <>
-            {stale && <Notice tone="error" message={stale} onPress={() => void refresh(agenda)} />}
-            {skipped > 0 && <Notice tone="tint" message={describeSkipped(skipped)} />}
-        </>
-    );
-}
-
 /** A page of the plan, with pull to refresh. Its children show only when there is a plan. */
 export function PlanPage({ children }: Pick<ScrollViewProps, 'children'>): ReactNode {
     const agenda = useAgenda();
@@ -70,6 +52,7 @@ export function PlanPage({ children }: Pick<ScrollViewProps, 'children'>): React
     };
     return (
         <Page refreshControl={<RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}>
+            <SetAsideNotice />
             {ready ? <ReadNotices /> : <NoPlanCard />}
             {ready && children}
         </Page>

@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectIsComplete } from '@entities/agenda/plan-selectors';
 import type { DayPlan } from '@entities/plan/plan';
 import { DayStrip } from '@entities/plan/ui/DayStrip';
 import { ScoreFigure } from '@entities/plan/ui/ScoreFigure';
+import { StripKey } from '@entities/plan/ui/StripKey';
 import { describePart, formatPoints } from '@entities/plan/wording';
+import { QuestionCard } from '@features/answer-question/QuestionCard';
 import { countOf } from '@shared/lib/text';
 import { formatDate, type TimeFormatter } from '@shared/lib/time/format';
 import type { Minute } from '@shared/lib/time/minutes';
@@ -16,7 +20,7 @@ import { SectionLabel } from '@shared/ui/list';
 import { Tappable } from '@shared/ui/tappable';
 import { Text } from '@shared/ui/text';
 import { SPACE, TOUCH_TARGET } from '@shared/ui/theme';
-import { ReadNotices } from '@widgets/calendars/PlanPage';
+import { ReadNotices } from '@widgets/calendars/ReadNotices';
 
 interface Props {
     day: DayPlan;
@@ -42,6 +46,9 @@ function Breakdown({ day, formatTime }: Omit<Props, 'now'>): ReactNode {
                     </View>
                 );
             })}
+            <Text variant="small" tone="secondary">
+                Six weighted minutes make a point.
+            </Text>
         </View>
     );
 }
@@ -49,7 +56,9 @@ function Breakdown({ day, formatTime }: Omit<Props, 'now'>): ReactNode {
 /** Everything above the timeline. */
 export function DaySummary({ day, now, formatTime }: Props): ReactNode {
     const navigation = useNavigation();
-    const { load, hiddenCount } = day;
+    const isComplete = useAgendaState(selectIsComplete);
+    const { load } = day;
+    const hiddenCount = day.hidden.length;
     const nothingShown = day.events.length + day.dayLong.length === 0;
     return (
         <View style={layout.stack}>
@@ -68,12 +77,17 @@ export function DaySummary({ day, now, formatTime }: Props): ReactNode {
                     >{`${formatDate(load.date)} · ${countOf(load.eventCount, 'event')}`}</Text>
                 </View>
                 <DayStrip day={day} now={now} formatTime={formatTime} />
+                <StripKey day={day} />
                 <Breakdown day={day} formatTime={formatTime} />
             </View>
+            <QuestionCard date={load.date} />
             <View style={[layout.spread, { minHeight: TOUCH_TARGET }]}>
                 <SectionLabel>Timeline</SectionLabel>
                 {hiddenCount > 0 && (
-                    <Tappable onPress={() => navigation.navigate('HiddenEvents')} style={[layout.row, { gap: 6 }]}>
+                    <Tappable
+                        onPress={() => navigation.navigate('HiddenEvents', { date: load.date })}
+                        style={[layout.row, { gap: 6 }]}
+                    >
                         <Icon name="EyeOff" size={16} tone="secondary" />
                         <Text variant="caption" tone="secondary">{`${hiddenCount} hidden`}</Text>
                     </Tappable>
@@ -81,7 +95,11 @@ export function DaySummary({ day, now, formatTime }: Props): ReactNode {
             </View>
             {nothingShown && (
                 <Text tone="secondary" center style={{ marginBottom: SPACE.lg }}>
-                    {hiddenCount > 0 ? 'Everything on this day is hidden.' : 'Nothing is scheduled.'}
+                    {!isComplete
+                        ? 'Nothing to show from what could be read.'
+                        : hiddenCount > 0
+                          ? 'Everything on this day is hidden.'
+                          : 'Nothing is scheduled.'}
                 </Text>
             )}
         </View>

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectMissesCalendar } from '@entities/agenda/calendar-problems';
 import { selectFormatTime } from '@entities/agenda/plan-selectors';
 import { InsightCard } from '@entities/insight/InsightCard';
 import { insightFor } from '@entities/insight/insights';
@@ -12,7 +13,7 @@ import { useCanUse, useGate } from '@features/subscribe/gate';
 import { layout } from '@shared/ui/layout';
 import { ListGroup, ListRow } from '@shared/ui/list';
 import { SPACE } from '@shared/ui/theme';
-import { ShutOutNotes } from '@widgets/suggestions/ShutOutNotes';
+import { RoomNotes } from '@widgets/suggestions/RoomNotes';
 
 import { DaySummary } from './DaySummary';
 import { EventRow } from './EventRow';
@@ -22,12 +23,13 @@ import { timelineRows, type TimelineRow } from './timeline-rows';
 
 function DayAdvice({ day }: { day: DayPlan }): ReactNode {
     const gate = useGate();
+    const isPartial = useAgendaState(selectMissesCalendar);
     return (
         <View style={[layout.stack, { marginTop: SPACE.sm }]}>
             {useCanUse({ kind: 'insights' }) ? (
                 <>
-                    <ShutOutNotes needs={day.shutOut} />
-                    <InsightCard insight={insightFor(day)} />
+                    <RoomNotes day={day} />
+                    {!isPartial && <InsightCard insight={insightFor(day)} />}
                 </>
             ) : (
                 <ListGroup>
@@ -58,6 +60,7 @@ export function DayTimeline({ day }: { day: DayPlan }): ReactNode {
                     <EventRow
                         event={item.event}
                         overlapping={item.overlapping}
+                        stale={item.stale}
                         dayStart={day.frame.start}
                         dayEnd={day.frame.end}
                         formatTime={formatTime}
@@ -86,7 +89,7 @@ export function DayTimeline({ day }: { day: DayPlan }): ReactNode {
                 ListHeaderComponent={<DaySummary day={day} now={now} formatTime={formatTime} />}
                 ListFooterComponent={<DayAdvice day={day} />}
             />
-            {opened && <EventSheet event={opened} onHide={hide} onClose={() => setOpened(null)} />}
+            {opened && <EventSheet event={opened} date={day.frame.date} onClose={() => setOpened(null)} />}
         </>
     );
 }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { loadTagOf } from '@entities/plan/category';
 import { isDayLong } from '@entities/plan/events';
-import type { PlanEvent } from '@entities/plan/types';
+import type { PlanEvent, StaleBreak } from '@entities/plan/types';
 import { LoadSymbol } from '@entities/plan/ui/LoadSymbol';
-import { formatSpan, titleOf } from '@entities/plan/wording';
+import { formatSpan, STALE_LABELS, titleOf } from '@entities/plan/wording';
 import type { Hide } from '@features/hide-event/useHide';
 import { capitalize, shorten } from '@shared/lib/text';
 import type { TimeFormatter } from '@shared/lib/time/format';
@@ -23,6 +23,7 @@ import { TimedRow } from './TimedRow';
 interface Props {
     event: PlanEvent;
     overlapping: boolean;
+    stale: StaleBreak['why'] | undefined;
     dayStart: Minute;
     dayEnd: Minute;
     formatTime: TimeFormatter;
@@ -32,8 +33,9 @@ interface Props {
 
 const HIDE_ACTION = [{ name: 'hide', label: 'Hide' }];
 
-function notesOn({ event, overlapping, dayStart, dayEnd }: Props): string[] {
+function notesOn({ event, overlapping, stale, dayStart, dayEnd }: Props): string[] {
     if (isDayLong(event)) return ['Not scored'];
+    if (stale) return [STALE_LABELS[stale]];
     const tag = loadTagOf(event);
     const notes = [
         capitalize(tag),
@@ -46,42 +48,50 @@ function notesOn({ event, overlapping, dayStart, dayEnd }: Props): string[] {
 }
 
 export const EventRow = memo(function EventRow(props: Props): ReactNode {
-    const { event, formatTime, onOpen, onHide } = props;
+    const { event, stale, formatTime, onOpen, onHide } = props;
     const paper = usePaper();
     const hide = useCallback(() => onHide(event, 'one'), [event, onHide]);
     const dayLong = isDayLong(event);
     const title = shorten(titleOf(event), 140);
     const notes = notesOn(props);
+    // The app's own breaks are removed, not hidden.
+    const canHide = !event.booking;
+
+    const card = (wasDragged?: () => boolean): ReactNode => (
+        <Tappable
+            aria-label={[title, dayLong ? 'all day' : formatSpan(event, formatTime), ...notes].join(', ')}
+            accessibilityActions={canHide ? HIDE_ACTION : undefined}
+            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'hide' && hide()}
+            onPress={() => wasDragged?.() || onOpen(event)}
+            style={[paper, layout.row, { padding: SPACE.md }]}
+        >
+            {dayLong ? (
+                <Icon name="CalendarDays" size={16} />
+            ) : (
+                <LoadSymbol tag={loadTagOf(event)} tone={event.category === 'recovery' ? 'tint' : 'text'} />
+            )}
+            <View style={layout.fill}>
+                <Text variant="strong" numberOfLines={3}>
+                    {title}
+                </Text>
+                <Text variant="caption" tone={stale ? 'warning' : 'secondary'}>
+                    {notes.join(' · ')}
+                </Text>
+            </View>
+        </Tappable>
+    );
     return (
         <TimedRow
             from={dayLong ? 'All day' : formatTime(event.start)}
             to={dayLong || event.end === event.start ? undefined : formatTime(event.end)}
         >
-            <SwipeRow icon="EyeOff" label="Hide" onSwipe={hide} testID={`swipe ${title}`}>
-                {wasDragged => (
-                    <Tappable
-                        aria-label={[title, dayLong ? 'all day' : formatSpan(event, formatTime), ...notes].join(', ')}
-                        accessibilityActions={HIDE_ACTION}
-                        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'hide' && hide()}
-                        onPress={() => wasDragged() || onOpen(event)}
-                        style={[paper, layout.row, { padding: SPACE.md }]}
-                    >
-                        {dayLong ? (
-                            <Icon name="CalendarDays" size={16} />
-                        ) : (
-                            <LoadSymbol tag={loadTagOf(event)} tone={event.category === 'recovery' ? 'tint' : 'text'} />
-                        )}
-                        <View style={layout.fill}>
-                            <Text variant="strong" numberOfLines={3}>
-                                {title}
-                            </Text>
-                            <Text variant="caption" tone="secondary">
-                                {notes.join(' · ')}
-                            </Text>
-                        </View>
-                    </Tappable>
-                )}
-            </SwipeRow>
+            {canHide ? (
+                <SwipeRow icon="EyeOff" label="Hide" onSwipe={hide} testID={`swipe ${title}`}>
+                    {card}
+                </SwipeRow>
+            ) : (
+                card()
+            )}
         </TimedRow>
     );
 });

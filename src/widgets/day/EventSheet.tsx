@@ -4,54 +4,62 @@ import { View } from 'react-native';
 import { useAgendaState } from '@entities/agenda/agenda-context';
 import { calendarTitles } from '@entities/agenda/calendar-selectors';
 import { describeWhen } from '@entities/agenda/describe-when';
-import { loadTagOf } from '@entities/plan/category';
-import { isDayLong } from '@entities/plan/events';
-import { repeats, type Scope } from '@entities/plan/selection';
+import { selectFrames } from '@entities/agenda/plan-selectors';
+import { useCurrentEvent } from '@entities/agenda/useCurrentEvent';
+import { fallsOn } from '@entities/plan/events';
 import type { PlanEvent } from '@entities/plan/types';
-import { LoadSymbol } from '@entities/plan/ui/LoadSymbol';
-import { explainCategory, titleOf } from '@entities/plan/wording';
-import type { Hide } from '@features/hide-event/useHide';
-import { capitalize, shorten } from '@shared/lib/text';
-import { Button } from '@shared/ui/button';
+import { titleOf } from '@entities/plan/wording';
+import { quote, shorten } from '@shared/lib/text';
+import type { IsoDate } from '@shared/lib/time/minutes';
 import { layout } from '@shared/ui/layout';
-import { ListGroup, ListRow } from '@shared/ui/list';
 import { Sheet } from '@shared/ui/sheet';
 import { Text } from '@shared/ui/text';
 
-export function EventSheet({ event, onHide, onClose }: { event: PlanEvent; onHide: Hide; onClose(): void }): ReactNode {
+import { BreakOptions } from './BreakOptions';
+import { EventOptions } from './EventOptions';
+
+interface Props {
+    event: PlanEvent;
+    /** The day that it was opened from. */
+    date?: IsoDate;
+    onClose(): void;
+}
+
+function Heading({ event }: { event: PlanEvent }): ReactNode {
     const when = useAgendaState(state => describeWhen(event, state));
     const calendars = useAgendaState(state => calendarTitles(event.copies, state));
-    const tag = loadTagOf(event);
-    const hide = (scope: Scope): void => {
-        onClose();
-        onHide(event, scope);
-    };
     return (
-        <Sheet title="Event" onClose={onClose}>
-            <View style={layout.stack}>
-                <Text variant="title" center>
-                    {shorten(titleOf(event), 200)}
-                </Text>
-                <Text variant="caption" tone="secondary" center>{`${when}\n${calendars}`}</Text>
-            </View>
-            <ListGroup>
-                {isDayLong(event) ? (
-                    <ListRow icon="Info" title={explainCategory(event)} />
-                ) : (
-                    <ListRow
-                        leading={<LoadSymbol tag={tag} size={20} />}
-                        title={`Load tag: ${capitalize(tag)}`}
-                        detail={explainCategory(event)}
-                    />
-                )}
-            </ListGroup>
-            <View style={layout.stack}>
-                <Button icon="EyeOff" label="Hide" onPress={() => hide('one')} />
-                {repeats(event) && <Button variant="outline" label="Hide All Repeats" onPress={() => hide('series')} />}
-                <Text variant="caption" tone="secondary" center>
-                    Hiding takes it out of your feed and score. Your calendar doesn’t change.
-                </Text>
-            </View>
+        <View style={layout.stack}>
+            <Text variant="title" center>
+                {shorten(titleOf(event), 200)}
+            </Text>
+            <Text variant="caption" tone="secondary" center>{`${when}\n${calendars}`}</Text>
+        </View>
+    );
+}
+
+/** An event's or a break's own sheet. It keeps up with the calendar while it is open. */
+export function EventSheet({ event: opened, date, onClose }: Props): ReactNode {
+    const event = useCurrentEvent(opened);
+    const days = useAgendaState(selectFrames).filter(frame => event && fallsOn(event, frame));
+    const day = days.find(frame => frame.date === date) ?? days[0];
+    return (
+        <Sheet title={(event ?? opened).booking ? 'Break' : 'Event'} onClose={onClose}>
+            {event && day ? (
+                <>
+                    <Heading event={event} />
+                    {event.booking ? (
+                        <BreakOptions event={event} onDone={onClose} />
+                    ) : (
+                        <EventOptions event={event} date={day.date} onDone={onClose} />
+                    )}
+                </>
+            ) : (
+                <Text
+                    tone="secondary"
+                    center
+                >{`${quote(titleOf(opened))} has been moved or deleted in your calendar.`}</Text>
+            )}
         </Sheet>
     );
 }

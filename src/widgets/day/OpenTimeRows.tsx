@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BREAKS } from '@entities/plan/needs';
+import { BREAKS } from '@entities/break/kinds';
 import type { Suggestion } from '@entities/plan/types';
 import { formatSpan } from '@entities/plan/wording';
 import { useSuggestionActions } from '@features/accept-suggestions/useSuggestionActions';
@@ -46,26 +46,37 @@ export function GapRow({ gap, bookable, formatTime }: Timed & { gap: Span; booka
 }
 
 export function SuggestedRow({ suggestion, formatTime }: Timed & { suggestion: Suggestion }): ReactNode {
-    const { busy, accept } = useSuggestionActions();
+    const { busy, accept, dismiss } = useSuggestionActions();
     const { name } = BREAKS[suggestion.type];
     const start = formatTime(suggestion.start);
+    const { moves } = suggestion;
     return (
         <TimedRow from={start} to={formatTime(suggestion.end)} tone="tint">
             <View style={[layout.wrap, styles.outline, styles.suggestion, { borderColor: usePalette().tint }]}>
                 <View style={styles.words}>
                     <Text variant="label">{name}</Text>
                     <Text variant="caption" tone="secondary">
-                        {suggestion.reason}
+                        {moves
+                            ? `${suggestion.reason}, instead of ${formatTime(moves.event.start)}`
+                            : suggestion.reason}
                     </Text>
                 </View>
-                <Button
-                    small
-                    variant="outline"
-                    label="Accept"
-                    spokenLabel={`Accept ${name} at ${start}`}
-                    disabled={busy}
-                    onPress={() => accept([suggestion])}
-                />
+                <View style={styles.actions}>
+                    <Button
+                        small
+                        variant="outline"
+                        label={moves ? 'Move Here' : 'Accept'}
+                        spokenLabel={moves ? `Move ${name} to ${start}` : `Accept ${name} at ${start}`}
+                        busy={busy}
+                        onPress={() => accept([suggestion])}
+                    />
+                    <IconButton
+                        icon="X"
+                        label={`Dismiss ${name} at ${start}`}
+                        disabled={busy}
+                        onPress={() => dismiss([suggestion])}
+                    />
+                </View>
             </View>
         </TimedRow>
     );
@@ -83,7 +94,8 @@ export function NowRow({ time }: { time: string }): ReactNode {
 const styles = StyleSheet.create({
     outline: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.card },
     gap: { minHeight: TOUCH_TARGET, paddingLeft: SPACE.md },
-    suggestion: { padding: SPACE.md },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+    suggestion: { padding: SPACE.md, paddingRight: 0 },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingRight: SPACE.xs },
+    actions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
     now: { marginBottom: SPACE.sm },
 });

@@ -1,15 +1,19 @@
+import { keyOf } from '@entities/plan/events';
 import type { DayPlan } from '@entities/plan/plan';
-import { earliestStart } from '@entities/plan/spans';
-import type { PlanEvent, Suggestion } from '@entities/plan/types';
+import { earliestStart, freeGaps, intersect } from '@entities/plan/spans';
+import type { PlanEvent, StaleBreak, Suggestion } from '@entities/plan/types';
 import { lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
 
 export type TimelineRow = { key: string; at: Minute } & (
-    | { kind: 'event'; event: PlanEvent; overlapping: boolean }
+    | { kind: 'event'; event: PlanEvent; overlapping: boolean; stale: StaleBreak['why'] | undefined }
     /** `bookable` is the part of the gap still ahead. */
     | { kind: 'gap'; gap: Span; bookable: Span | null }
     | { kind: 'suggestion'; suggestion: Suggestion }
     | { kind: 'now' }
 );
+
+/** What is left of a gap beside a suggestion or "now" isn't worth a row below this. */
+const SHORTEST_PIECE = 5;
 
 /** `events` are in order of start, so each need only be held against the one that reaches furthest. */
 function overlappingEvents(events: readonly PlanEvent[]): Set<PlanEvent> {
@@ -23,19 +27,13 @@ function overlappingEvents(events: readonly PlanEvent[]): Set<PlanEvent> {
     return overlapping;
 }
 
-export function timelineRows(day: DayPlan, now: Minute, withSuggestions: boolean): TimelineRow[] {
-    const overlapping = overlappingEvents(day.events);
-    const eventRow = (event: PlanEvent, at: Minute): TimelineRow => ({
-        kind: 'event',
-        key: event.key,
-        at,
-        event,
-        overlapping: overlapping.has(event),
-    });
-    const rows = [
-        ...day.dayLong.map(event => eventRow(event, 0)),
-        ...day.events.map(event => eventRow(event, event.start)),
-        ...day.freeSlots.map((gap): TimelineRow => {
+/** Gaps are cut at suggestions and at now, so that the rows' times read in order. */
+function gapRows(freeSlots: readonly Span[], suggestions: readonly Span[], now: Minute): TimelineRow[] {
+    return freeSlots
+        .flatMap(slot => freeGaps(suggestions, slot, SHORTEST_PIECE))
+        .flatMap(gap => [intersect(gap, { start: gap.start, end: now }), intersect(gap, { start: now, end: gap.end })])
+        .filter(gap => lengthOf(gap) >= SHORTEST_PIECE)
+        .map(gap => {
             const start = Math.max(gap.start, earliestStart(now));
             return {
                 kind: 'gap',
@@ -44,14 +42,31 @@ export function timelineRows(day: DayPlan, now: Minute, withSuggestions: boolean
                 gap,
                 bookable: start < gap.end ? { start, end: gap.end } : null,
             };
-        }),
-        ...(withSuggestions ? day.suggestions : []).map((suggestion): TimelineRow => ({
+        });
+}
+
+export function timelineRows(day: DayPlan, now: Minute, withSuggestions: boolean): TimelineRow[] {
+    const overlapping = overlappingEvents(day.events);
+    const suggestions = withSuggestions ? day.suggestions : [];
+    const eventRow = (event: PlanEvent, at: Minute): TimelineRow => ({
+        kind: 'event',
+        key: keyOf(event),
+        at,
+        event,
+        overlapping: overlapping.has(event),
+        stale: day.stale.find(stale => stale.event === event)?.why,
+    });
+    const rows: TimelineRow[] = [
+        ...day.dayLong.map(event => eventRow(event, 0)),
+        ...day.events.map(event => eventRow(event, event.start)),
+        ...(day.frame.start <= now && now < day.frame.end ? [{ kind: 'now', key: 'now', at: now } as const] : []),
+        ...gapRows(day.freeSlots, suggestions, now),
+        ...suggestions.map((suggestion): TimelineRow => ({
             kind: 'suggestion',
             key: suggestion.id,
             at: suggestion.start,
             suggestion,
         })),
     ];
-    if (day.frame.start <= now && now < day.frame.end) rows.push({ kind: 'now', key: 'now', at: now });
     return rows.sort((a, b) => a.at - b.at);
 }

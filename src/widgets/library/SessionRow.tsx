@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatSessionLength, type TrainingSession } from '@entities/training/sessions';
+import { useQuickBook } from '@features/book-break/useQuickBook';
 import { useOpenSession } from '@features/play-session/useOpenSession';
 import { useCanUse } from '@features/subscribe/gate';
 import { IconButton } from '@shared/ui/button';
@@ -12,16 +13,9 @@ import { Tappable } from '@shared/ui/tappable';
 import { Text } from '@shared/ui/text';
 import { SPACE } from '@shared/ui/theme';
 
-export function SessionRow({
-    session,
-    canBook,
-    onBook,
-}: {
-    session: TrainingSession;
-    canBook: boolean;
-    onBook(): void;
-}): ReactNode {
+export function SessionRow({ session, canBook }: { session: TrainingSession; canBook: boolean }): ReactNode {
     const open = useOpenSession();
+    const [busy, book] = useQuickBook(session);
     const locked = !useCanUse({ kind: 'session', isFree: session.isFree });
     const length = formatSessionLength(session);
     return (
@@ -44,7 +38,8 @@ export function SessionRow({
                 variant="outline"
                 label={`Add ${session.name} to the next free slot`}
                 disabled={!canBook}
-                onPress={onBook}
+                busy={busy}
+                onPress={book}
             />
         </Card>
     );

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
 import { selectFormatTime } from '@entities/agenda/plan-selectors';
-import { BREAKS } from '@entities/plan/needs';
+import { BREAKS } from '@entities/break/kinds';
 import type { DayPlan } from '@entities/plan/plan';
 import type { Suggestion } from '@entities/plan/types';
 import { DayStrip } from '@entities/plan/ui/DayStrip';
-import { describeSuggestion } from '@features/accept-suggestions/useSuggestionActions';
 import { findSession } from '@entities/training/sessions';
+import { describeSuggestion } from '@features/accept-suggestions/describe-outcome';
 import { formatDuration } from '@shared/lib/time/format';
 import { lengthOf } from '@shared/lib/time/minutes';
 import { usePaper } from '@shared/ui/card';
@@ -48,7 +48,9 @@ export function SuggestionCard({ item, day, checked, onToggle }: Props): ReactNo
                 <Text variant="caption" tone="secondary">
                     {session ? `${length} · ${session.name}` : length}
                 </Text>
-                <DayStrip day={day} now={item.start} highlight={item} />
+                <View style={{ marginTop: SPACE.md }}>
+                    <DayStrip day={day} now={item.start} highlight={item} />
+                </View>
             </View>
         </Tappable>
     );

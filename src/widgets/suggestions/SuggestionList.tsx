@@ -2,31 +2,68 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectDays, selectToday } from '@entities/agenda/plan-selectors';
+import { selectDays, selectIsComplete, selectToday, selectUnplacedStale } from '@entities/agenda/plan-selectors';
+import { keyOf, repeats } from '@entities/plan/events';
+import type { DayPlan } from '@entities/plan/plan';
+import type { Suggestion } from '@entities/plan/types';
 import { LoadSymbol } from '@entities/plan/ui/LoadSymbol';
+import { describeHighDays } from '@entities/plan/wording';
+import { useBreakActions } from '@features/change-break/useBreakActions';
 import { capitalize } from '@shared/lib/text';
 import { dayName } from '@shared/lib/time/format';
+import { Button } from '@shared/ui/button';
 import { layout } from '@shared/ui/layout';
 import { MessageCard } from '@shared/ui/message-card';
 import { Text } from '@shared/ui/text';
 
-import { ShutOutNotes } from './ShutOutNotes';
+import { RoomNotes } from './RoomNotes';
+import { StaleCard } from './StaleCard';
 import { SuggestionCard } from './SuggestionCard';
 
-export function SuggestionList({
-    checkedIds,
-    onToggle,
-}: {
+interface Props {
     checkedIds: string[];
     onToggle(id: string): void;
-}): ReactNode {
+}
+
+function NothingToAdd(): ReactNode {
+    const isComplete = useAgendaState(selectIsComplete);
+    const highDays = useAgendaState(state => describeHighDays(selectDays(state), selectToday(state)));
+    if (!isComplete) return <MessageCard icon="Info" title="Nothing to suggest from what could be read" />;
+    return (
+        <MessageCard
+            icon="Check"
+            title="Nothing to add — your pacing looks balanced"
+            message={highDays ? `${highDays} a high load all the same, so go gently.` : undefined}
+        />
+    );
+}
+
+function RemoveAll(): ReactNode {
+    const events = useAgendaState(selectUnplacedStale)
+        .map(({ event }) => event)
+        .filter(event => !repeats(event));
+    const { busy, removeStale } = useBreakActions();
+    if (events.length < 2) return null;
+    return (
+        <Button
+            small
+            variant="outline"
+            icon="Trash2"
+            label={`Remove ${events.length} That No Longer Fit`}
+            busy={busy !== null}
+            onPress={() => removeStale(events)}
+        />
+    );
+}
+
+function DaySection({ day, checkedIds, onToggle }: Props & { day: DayPlan }): ReactNode {
     const today = useAgendaState(selectToday);
-    const days = useAgendaState(selectDays).filter(day => day.suggestions.length + day.shutOut.length > 0);
-    const readFailed = useAgendaState(state => state.readError !== null);
-    if (days.length === 0)
-        return !readFailed && <MessageCard icon="Check" title="Nothing to add — your pacing looks balanced" />;
-    return days.map(day => (
-        <View key={day.frame.date} style={layout.stack}>
+    const tick = ({ id }: Suggestion): { checked: boolean; onToggle(): void } => ({
+        checked: checkedIds.includes(id),
+        onToggle: () => onToggle(id),
+    });
+    return (
+        <View style={layout.stack}>
             <View style={layout.spread}>
                 <Text variant="subtitle" headingLevel={2}>
                     {dayName(day.frame.date, today)}
@@ -39,16 +76,35 @@ export function SuggestionList({
                     >{`${capitalize(day.load.level)} · ${day.load.score}`}</Text>
                 </View>
             </View>
-            {day.suggestions.map(item => (
-                <SuggestionCard
-                    key={item.id}
-                    item={item}
-                    day={day}
-                    checked={checkedIds.includes(item.id)}
-                    onToggle={() => onToggle(item.id)}
-                />
-            ))}
-            <ShutOutNotes needs={day.shutOut} />
+            {day.stale.map(stale => {
+                const suggestion = day.suggestions.find(({ moves }) => moves === stale);
+                return (
+                    <StaleCard
+                        key={keyOf(stale.event)}
+                        stale={stale}
+                        move={suggestion && { suggestion, ...tick(suggestion) }}
+                    />
+                );
+            })}
+            {day.suggestions.map(
+                item => !item.moves && <SuggestionCard key={item.id} item={item} day={day} {...tick(item)} />
+            )}
+            <RoomNotes day={day} />
         </View>
-    ));
+    );
+}
+
+export function SuggestionList(props: Props): ReactNode {
+    const days = useAgendaState(selectDays).filter(
+        day => day.suggestions.length + day.stale.length + day.roomNotes.length > 0
+    );
+    if (days.length === 0) return <NothingToAdd />;
+    return (
+        <>
+            <RemoveAll />
+            {days.map(day => (
+                <DaySection key={day.frame.date} day={day} {...props} />
+            ))}
+        </>
+    );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectMissesCalendar } from '@entities/agenda/calendar-problems';
 import { selectDay, selectFormatTime, selectToday } from '@entities/agenda/plan-selectors';
 import type { DayPlan } from '@entities/plan/plan';
 import { DayStrip } from '@entities/plan/ui/DayStrip';
@@ -17,10 +18,10 @@ import { Tappable } from '@shared/ui/tappable';
 import { Text } from '@shared/ui/text';
 import { SPACE } from '@shared/ui/theme';
 
-function sentenceFor(name: string, day: DayPlan | undefined, open: boolean): string {
+function sentenceFor(name: string, day: DayPlan | undefined, open: boolean, counts: string[]): string {
     if (!open) return `${name} is part of Pro.`;
     if (!day) return `${name} hasn’t been read yet.`;
-    return `${name}: ${day.load.level} load, score ${day.load.score} of 100, ${describeCounts(day).join(', ')}.`;
+    return `${name}: ${day.load.level} load, score ${day.load.score} of 100, ${counts.join(', ')}.`;
 }
 
 export function DayCard({ date, onPress }: { date: IsoDate; onPress(): void }): ReactNode {
@@ -31,9 +32,11 @@ export function DayCard({ date, onPress }: { date: IsoDate; onPress(): void }): 
     const isToday = date === today;
     const open = useCanUse({ kind: 'day', isToday });
     const name = dayName(date, today);
+    const isPartial = useAgendaState(selectMissesCalendar);
+    const counts = day ? [...describeCounts(day), ...(isPartial ? ['may be higher'] : [])] : [];
     return (
         <Tappable
-            aria-label={sentenceFor(name, day, open)}
+            aria-label={sentenceFor(name, day, open, counts)}
             onPress={onPress}
             style={[usePaper('tile'), styles.card, isToday && styles.wide]}
         >
@@ -49,7 +52,7 @@ export function DayCard({ date, onPress }: { date: IsoDate; onPress(): void }): 
                 <>
                     <ScoreFigure load={day.load} large={isToday} />
                     <Text variant="caption" tone="secondary" center style={styles.grow}>
-                        {describeCounts(day).join(isToday ? ' · ' : '\n')}
+                        {counts.join(isToday ? ' · ' : '\n')}
                     </Text>
                     <DayStrip day={day} now={now} formatTime={isToday ? formatTime : undefined} />
                 </>

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectDays, selectFrames } from '@entities/agenda/plan-selectors';
+import { selectDays, selectFrames, selectIsComplete } from '@entities/agenda/plan-selectors';
+import { describeHighDays } from '@entities/plan/wording';
+import { QuestionCard } from '@features/answer-question/QuestionCard';
 import { useAddToCalendar } from '@features/book-break/add-to-calendar';
 import { useGate } from '@features/subscribe/gate';
-import { dayName } from '@shared/lib/time/format';
 import type { IsoDate } from '@shared/lib/time/minutes';
 import { Appear } from '@shared/ui/appear';
 import { Button } from '@shared/ui/button';
@@ -17,11 +18,12 @@ import { useLargeText } from '@shared/ui/text-scale';
 import { SPACE } from '@shared/ui/theme';
 
 import { DayCard } from './DayCard';
+import { NextBreak } from './NextBreak';
 
 export function ThreeDayOutlook(): ReactNode {
     const [{ date: today }, ...later] = useAgendaState(selectFrames);
     const days = useAgendaState(selectDays);
-    const readFailed = useAgendaState(state => state.readError !== null);
+    const isComplete = useAgendaState(selectIsComplete);
     const navigation = useNavigation();
     const gate = useGate();
     const add = useAddToCalendar();
@@ -29,8 +31,8 @@ export function ThreeDayOutlook(): ReactNode {
     const open = (date: IsoDate): void =>
         gate({ kind: 'day', isToday: date === today }, () => navigation.navigate('Day', { date }));
 
-    const emptyDays = days.filter(day => day.events.length + day.dayLong.length + day.hiddenCount === 0);
-    if (emptyDays.length === 3 && !readFailed)
+    const emptyDays = days.filter(day => day.events.length + day.dayLong.length + day.hidden.length === 0);
+    if (emptyDays.length === 3 && isComplete)
         return (
             <MessageCard
                 icon="Sun"
@@ -41,26 +43,22 @@ export function ThreeDayOutlook(): ReactNode {
             </MessageCard>
         );
 
-    const highDates = days.filter(day => day.load.level === 'high').map(day => day.frame.date);
-    const [firstHigh] = highDates;
-    const names = highDates
-        .map(date => dayName(date, today))
-        .join(', ')
-        .replace(/, (?=\w+$)/, ' and ')
-        .replace(' Tomorrow', ' tomorrow');
+    const firstHigh = days.find(day => day.load.level === 'high')?.frame.date;
     return (
         <>
             {firstHigh && (
                 <Notice
                     tone="warning"
                     title="Overloaded day ahead"
-                    message={`${names} ${highDates.length > 1 ? 'have' : 'has'} a high load.`}
+                    message={`${describeHighDays(days, today)} a high load.`}
                     onPress={() => open(firstHigh)}
                 />
             )}
+            <NextBreak />
             <Appear>
                 <DayCard date={today} onPress={() => open(today)} />
             </Appear>
+            <QuestionCard />
             <View style={{ flexDirection: stacked ? 'column' : 'row', gap: SPACE.lg }}>
                 {later.map(({ date }) => (
                     <Appear key={date} delay={150} style={!stacked && layout.fill}>

@@ -35,7 +35,7 @@ async function tour(page, visit) {
     await scrollTo(page, button(page, /^Lunch/));
     await reach('timeline', 'Lunch');
     await press(page, /^Lunch/);
-    await reach('event', 'Hide All Repeats');
+    await reach('event', 'Counts as');
     await press(page, 'Hide');
     await reach('hidden-toast', 'Undo');
     await press(page, 'Back');
@@ -66,7 +66,7 @@ async function tour(page, visit) {
     await openTab(page, 'Settings');
     await reach('settings', 'Restore Purchases');
     await press(page, 'Hidden Events');
-    await reach('hidden', 'Allow breaks during it');
+    await reach('hidden', 'I’m free then');
     await press(page, 'Back', /^Default Write Calendar/);
     await reach('write-calendar', 'are added here');
     await press(page, 'Back', 'Reset Local Data');

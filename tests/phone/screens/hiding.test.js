@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { bridge, calendarApp } from '../../support/device';
-import { button, press, startPro, swipe, tap, text, wait } from '../../support/screens';
+import { button, openTab, press, startPro, swipe, tap, text, wait } from '../../support/screens';
 
 async function openToday() {
     await startPro();
@@ -40,12 +40,14 @@ test('the event comes back with an error when saving fails', async () => {
 test('a hidden event’s time is not offered until breaks are allowed during it', async () => {
     calendarApp.addSeries('Working hours', '08:00-17:00', [0, 1]);
     await openToday();
-    await press(/^Working hours/, 'Hide All Repeats');
+    await press(/^Working hours/);
+    await tap('radio', 'All repeats');
+    await press('Hide All Repeats');
     expect([button('Add a break at 08:00'), text(/Working hours/)]).toEqual([null, null]);
     expect(button('Add a break at 17:00')).toBeOnTheScreen();
     await press('1 hidden');
     expect(text(/Today, 08:00–17:00\s+Work · all repeats/)).toBeOnTheScreen();
-    await tap('switch', 'Allow breaks during it');
+    await tap('switch', /^I’m free then/);
     await press('Back');
     expect(button('Add a break at 08:00')).toBeOnTheScreen();
 });
@@ -56,7 +58,9 @@ test('Unhide All also clears an entry whose event is gone', async () => {
     await openToday();
     await swipe('Dentist');
     await swipe('Lunch');
-    await press('2 hidden');
+    await press('Back');
+    await openTab('Settings');
+    await press('Hidden Events');
     calendarApp.remove(gone);
     await wait(2 * 60_000);
     await wait();

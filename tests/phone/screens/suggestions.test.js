@@ -52,7 +52,7 @@ test('a slot taken since it was shown gives way to the new place', async () => {
 test('a need with no room stops the day passing for balanced', async () => {
     await openSuggestions('08:00-11:00');
     await press('Accept All');
-    expect(text('No free 10 minutes before your 08:00 meeting')).toBeOnTheScreen();
+    expect(text('Your break hours leave no room for a focus break before your 08:00 meeting.')).toBeOnTheScreen();
     expect(text(/looks balanced/)).toBeNull();
 });
 

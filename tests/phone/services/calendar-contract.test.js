@@ -1,12 +1,15 @@
 import { createPhoneServices } from '@app/services/phone-services';
 import { rowFor } from '@shared/lib/calendar/rows';
 import { createStandInCalendar } from '@shared/lib/calendar/stand-in-calendar';
+import { pauseDeadlines, TimeoutError } from '@shared/lib/deadline';
 
 import { bridge, calendarApp } from '../../support/device';
 import { during, minuteAt } from '../../support/times';
 
 const TODAY = { start: minuteAt('00:00'), end: minuteAt('24:00') };
 const BREAK = { title: '↻ Pause', notes: 'Load: recovery [mark]', start: minuteAt('12:00'), end: minuteAt('12:05') };
+
+const isMarked = ({ notes }) => notes.includes('[mark]');
 
 function phone() {
     calendarApp.calendars = [];
@@ -29,6 +32,7 @@ function phone() {
         setAccess: (access, answer) => Object.assign(calendarApp, { access, answer }),
         failReads: () => (bridge.fault = () => 'refuse'),
         failWrites: () => bridge.failEvery('createEvent'),
+        hang: () => (bridge.fault = () => 'hang'),
     };
 }
 
@@ -44,6 +48,7 @@ function standIn() {
         setAccess: (access, answer) => service.state.set({ access, answer }),
         failReads: () => service.state.set({ failReads: true }),
         failWrites: () => service.state.set({ failWrites: true }),
+        hang: () => service.state.set({ delayMs: 60_000 }),
     };
 }
 
@@ -60,7 +65,7 @@ describe.each([
     let rig;
     beforeEach(() => (rig = create()));
     const titlesToday = async (query = {}) =>
-        (await rig.service.getEvents({ calendarIds: ['work'], ...TODAY, ...query })).map(({ title }) => title);
+        (await rig.service.getEvents({ calendarIds: ['work'], ...TODAY, ...query })).rows.map(({ title }) => title);
 
     test.each(['granted', 'denied'])('asks once for access, and reports %s', async answer => {
         rig.setAccess('undetermined', answer);
@@ -107,9 +112,9 @@ describe.each([
         const expected = { ...rowFor(id, event), createdAt: undefined };
         expect({ ...(await rig.service.getEvent(id)), createdAt: undefined }).toEqual(expected);
         expect(await titlesToday()).toEqual(['↻ Pause']);
-        await rig.service.deleteEvent(id, '[mark]');
+        await rig.service.deleteEvent(id, isMarked);
         expect(await rig.service.getEvent(id)).toBeNull();
-        await expect(rig.service.deleteEvent(id, '[mark]')).resolves.toBeUndefined();
+        await expect(rig.service.deleteEvent(id, isMarked)).resolves.toBeUndefined();
     });
 
     test('writes nothing to a read-only or unknown calendar, or when the write fails', async () => {
@@ -124,10 +129,52 @@ describe.each([
 
     test('refuses to delete an event without the marker, or one that repeats', async () => {
         rig.seed([row('own', '09:00-10:00'), row('daily', '11:00-12:00', { notes: '[mark]', seriesId: 'daily' })]);
-        await expect(rig.service.deleteEvent('own', '[mark]')).rejects.toThrow('left in your calendar');
-        await expect(rig.service.deleteEvent('own', '')).rejects.toThrow('left in your calendar');
-        await expect(rig.service.deleteEvent('daily', '[mark]')).rejects.toThrow('left in your calendar');
+        await expect(rig.service.deleteEvent('own', isMarked)).rejects.toThrow('left in your calendar');
+
+        await expect(rig.service.deleteEvent('daily', isMarked)).rejects.toThrow('repeats');
         expect(await titlesToday()).toEqual(['own', 'daily']);
+    });
+
+    test('moves an event in place, keeping its id and title', async () => {
+        const id = await rig.service.createEvent({ ...BREAK, calendarId: 'work' });
+        await rig.service.updateEvent(
+            id,
+            { start: minuteAt('15:00'), end: minuteAt('15:10'), notes: 'Moved [mark]' },
+            isMarked
+        );
+        const { rows } = await rig.service.getEvents({ calendarIds: ['work'], ...TODAY });
+        expect(rows).toMatchObject([
+            {
+                id,
+                title: '↻ Pause',
+                notes: 'Moved [mark]',
+                start: '2027-02-09T15:00:00.000Z',
+                end: '2027-02-09T15:10:00.000Z',
+            },
+        ]);
+    });
+
+    test.each([
+        ['own', 'left in your calendar'],
+        ['daily', 'repeats'],
+        ['gone', 'no longer in your calendar'],
+    ])('refuses to move the event “%s”', async (id, message) => {
+        rig.seed([row('own', '09:00-10:00'), row('daily', '11:00-12:00', { notes: '[mark]', seriesId: 'daily' })]);
+        await expect(rig.service.updateEvent(id, BREAK, isMarked)).rejects.toThrow(message);
+        expect(await titlesToday({ start: BREAK.start + 1 })).toEqual([]);
+    });
+
+    test('gives up on a call after 15 seconds in the foreground', async () => {
+        rig.hang();
+        const failed = jest.fn();
+        rig.service.getCalendars().catch(failed);
+        await jest.advanceTimersByTimeAsync(14_000);
+        pauseDeadlines(true);
+        await jest.advanceTimersByTimeAsync(30_000);
+        pauseDeadlines(false);
+        expect(failed).not.toHaveBeenCalled();
+        await jest.advanceTimersByTimeAsync(1000);
+        expect(failed).toHaveBeenCalledWith(expect.any(TimeoutError));
     });
 
     test('refuses 20,001 events by naming the largest calendar, before asking for any attendee', async () => {
@@ -135,5 +182,7 @@ describe.each([
         rig.seed([...many, row('one more', '09:00-10:00', { calendarId: 'holidays' })]);
         await expect(titlesToday({ calendarIds: ['work', 'holidays'] })).rejects.toThrow(/more than 20,000 .*Work/);
         expect(bridge.count('getAttendees')).toBe(0);
+        const isOwnBreak = ({ title }) => title === 'one more';
+        expect(await titlesToday({ calendarIds: ['work', 'holidays'], isOwnBreak })).toHaveLength(20_001);
     });
 });

@@ -22,6 +22,10 @@ export const calendarApp = {
             rows: [],
             /** Android writes dates in the phone's own digits. */
             zeroDigit: '0',
+            /** In Turkish, Android reports a daily series with no rule. */
+            turkish: false,
+            /** The calendars that the last listing asked for. */
+            listedIds: [],
         });
         calendarApp.work = calendarApp.addCalendar('Work', { isPrimary: true });
     },
@@ -35,7 +39,7 @@ export const calendarApp = {
     insert(fields) {
         const row = { id: newId(), calendarId: calendarApp.work.id, notes: null, guests: [], ...fields };
         // Distinct even while a test's clock stands still.
-        row.createdAt ??= Date.now() - DAY_MS + lastId;
+        if (row.createdAt === undefined) row.createdAt = Date.now() - DAY_MS + lastId;
         calendarApp.rows.push(row);
         return row;
     },

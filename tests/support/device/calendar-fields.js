@@ -34,14 +34,17 @@ export function eventFields(row) {
         endDate: dateText(end),
         allDay: Boolean(row.allDay),
         availability: row.availability ?? null,
-        recurrenceRule: row.repeats && !row.detached ? { frequency: 'daily' } : null,
+        recurrenceRule:
+            row.repeats && !row.detached && (IS_IOS || !calendarApp.turkish) ? { frequency: 'daily' } : null,
     };
     return IS_IOS
         ? {
               ...common,
               timeZone: 'GMT',
               status: row.cancelled ? 'cancelled' : 'none',
-              creationDate: dateText(row.createdAt),
+              // A missing date is reported as the current time.
+              creationDate: dateText(row.createdAt ?? Date.now()),
+              lastModifiedDate: dateText(row.modifiedAt ?? Date.now()),
               originalStartDate: dateText(row.originalStart ?? start),
               isDetached: Boolean(row.detached),
               organizer: row.organizer ? guestFields({ email: row.organizer }) : null,
@@ -56,12 +59,12 @@ export function eventFields(row) {
           };
 }
 
-export function calendarFields({ id, title, color, account, writable, isPrimary, isVisible, isSynced }) {
+export function calendarFields({ id, title, color, account, owner, writable, isPrimary, isVisible, isSynced }) {
     const common = { id, title, color, source: account && { name: account }, allowsModifications: writable };
     if (IS_IOS) return common;
     return {
         ...common,
-        ownerAccount: account,
+        ownerAccount: owner ?? account,
         isPrimary: Boolean(isPrimary),
         isVisible: isVisible ?? true,
         isSynced: isSynced ?? true,

@@ -31,6 +31,16 @@ class ExpoCalendarEvent {
             return guests.map(guestFields);
         })(rowOf.get(this));
     }
+
+    /** Changes only the fields that it is given. */
+    update({ startDate, endDate, timeZone, ...fields }) {
+        return guarded('updateEvent', row => {
+            if (!calendarApp.rows.includes(row)) throw codedError('ERR_EVENT_NOT_FOUND');
+            if (!calendarApp.calendars.find(({ id }) => id === row.calendarId)?.writable)
+                throw codedError('ERR_NOT_EDITABLE');
+            Object.assign(row, fields, { start: parseDate(startDate), end: parseDate(endDate) });
+        })(rowOf.get(this));
+    }
 }
 
 /** Fields are getters on a live object, so spreading one copies nothing. */
@@ -93,12 +103,13 @@ export const CalendarNext = {
             ({ isVisible }) => IS_IOS || isVisible !== false
         );
         const window = { start: parseDate(from), end: parseDate(to) };
-        return calendarApp.rows
-            .filter(row => {
-                const { start, end } = timesOf(row);
-                return read.some(({ id }) => id === row.calendarId) && !(start > window.end || end < window.start);
-            })
-            .map(eventObject);
+        calendarApp.listedIds = calendarIds;
+        const rows = calendarApp.rows.filter(row => {
+            const { start, end } = timesOf(row);
+            return read.some(({ id }) => id === row.calendarId) && !(start > window.end || end < window.start);
+        });
+        if (!IS_IOS && rows.some(row => row.malformedRule)) throw codedError('ERR_UNEXPECTED');
+        return rows.map(eventObject);
     }),
     // iOS searches another kind of id than events carry.
     getEventById: guarded('getEventById', () => Promise.reject(codedError('ERR_EVENT_NOT_FOUND'))),

@@ -1,17 +1,28 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { TimeFormatter } from '@shared/lib/time/format';
 import { HOUR, lengthOf, type Minute, type Span } from '@shared/lib/time/minutes';
 import { layout } from '@shared/ui/layout';
 import { Text } from '@shared/ui/text';
-import { usePalette } from '@shared/ui/theme';
+import { usePalette, type Tone } from '@shared/ui/theme';
 
 import type { DayPlan } from '../plan';
+import { coverFor } from '../score';
 import { intersect } from '../spans';
+import type { Category } from '../types';
 
 const BAR_HEIGHT = 18;
-const RUN_LINE = 2;
+export const RUN_LINE = 2;
+
+/** In the order drawn: each bar is covered by the heavier ones after it. */
+export const STRIP_BARS: { category: Category; height: number; tone: Tone }[] = [
+    { category: 'recovery', height: 6, tone: 'tint' },
+    { category: 'personal', height: 6, tone: 'stone' },
+    { category: 'admin', height: 6, tone: 'text' },
+    { category: 'focus', height: 12, tone: 'text' },
+    { category: 'meeting', height: BAR_HEIGHT, tone: 'text' },
+];
 
 interface Props {
     day: DayPlan;
@@ -47,19 +58,20 @@ export function DayStrip({ day, now, formatTime, highlight }: Props): ReactNode 
                 ]}
             />
         ));
-    const bar = (share: number, color = highlight ? palette.stone : palette.text): ViewStyle => ({
-        height: BAR_HEIGHT * share,
-        backgroundColor: color,
-    });
+
     const longRuns = day.breakdown.flatMap(part => (part.kind === 'run' ? [part.run] : []));
     const pin = highlight ?? (now >= range.start && now < range.end ? { start: now, end: now } : undefined);
     return (
         <View aria-hidden style={styles.strip}>
             <View style={[styles.track, { borderColor: palette.stone }]}>
-                {draw(day.covers.everything, bar(0.35, palette.tint))}
-                {draw(day.covers.work, bar(0.35))}
-                {draw(day.covers.meetingsAndFocus, bar(0.68))}
-                {draw(day.covers.meetings, bar(1))}
+                {STRIP_BARS.map(({ category, height, tone }) => (
+                    <Fragment key={category}>
+                        {draw(coverFor(category, day.covers), {
+                            height,
+                            backgroundColor: palette[highlight && tone === 'text' ? 'stone' : tone],
+                        })}
+                    </Fragment>
+                ))}
                 {!highlight && draw(longRuns, { ...styles.runLine, backgroundColor: palette.warning })}
                 {pin && draw([pin], { ...styles.pin, minWidth: highlight ? 4 : 2, backgroundColor: palette.tint })}
             </View>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import type { LoadTag } from '@entities/break/kinds';
 import { usePalette, type Tone } from '@shared/ui/theme';
-
-import type { LoadTag } from '../types';
 
 const TAG_TONES: Record<LoadTag, Tone> = { light: 'success', medium: 'warning', high: 'error', recovery: 'tint' };
 

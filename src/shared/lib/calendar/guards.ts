@@ -1,7 +1,7 @@
 import { PlainError } from '../errors';
 import { quote } from '../text';
 import { DAY, MINUTE_MS } from '../time/minutes';
-import type { CalendarEvent, CalendarSource, EventQuery } from './calendar';
+import type { CalendarEvent, CalendarSource, EventQuery, OwnerCheck } from './calendar';
 
 const EVENT_LIMIT = 20_000;
 
@@ -15,13 +15,15 @@ export function matchesQuery(event: CalendarEvent, query: EventQuery): boolean {
     return !outside && (query.keep?.(event) ?? true);
 }
 
-export function refuseTooMany(events: CalendarEvent[], calendars: CalendarSource[]): void {
+export function refuseTooMany(rows: CalendarEvent[], query: EventQuery, calendars: () => CalendarSource[]): void {
+    if (rows.length <= EVENT_LIMIT) return;
+    const events = rows.filter(row => !query.isOwnBreak?.(row));
     if (events.length <= EVENT_LIMIT) return;
-    const [largest] = calendars
+    const [largest] = calendars()
         .map(({ id, title }) => ({ title, count: events.filter(event => event.calendarId === id).length }))
         .sort((a, b) => b.count - a.count);
     throw new PlainError(
-        `These three days hold more than 20,000 events, which is the limit. The largest calendar is ${quote(largest?.title ?? '')}: switch it off under Calendars.`
+        `These three days hold more than 20,000 events, which is the limit. The largest calendar is ${quote(largest?.title ?? '')}: switch it off under Calendars, and write breaks to another.`
     );
 }
 
@@ -29,7 +31,10 @@ export function refuseUnwritable(calendar: CalendarSource | undefined): void {
     if (!calendar?.allowsWrite) throw new PlainError('That calendar doesn’t accept new events.');
 }
 
-export function refuseForeign(event: CalendarEvent, marker: string): void {
-    if (!marker || !event.notes.includes(marker) || event.seriesId !== null)
-        throw new PlainError('That event has been edited, so it was left in your calendar.');
+export const BREAK_REPEATS = 'This break repeats, so it can only be changed in your calendar app.';
+
+export function refuseForeign(event: CalendarEvent | null, isOwn: OwnerCheck): asserts event is CalendarEvent {
+    if (!event) throw new PlainError('That break is no longer in your calendar.');
+    if (!isOwn(event)) throw new PlainError('That event has been edited, so it was left in your calendar.');
+    if (event.seriesId !== null) throw new PlainError(BREAK_REPEATS);
 }

@@ -1,4 +1,4 @@
-import type { ExpoCalendar, ExpoCalendarAttendee, ExpoCalendarEvent } from 'expo-calendar';
+import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
 import type { Event as LegacyEvent } from 'expo-calendar/legacy';
 
 import { addDays, DAY, MINUTE_MS, toMinute, utcDate } from '../time/minutes';
@@ -28,6 +28,14 @@ function allDayDate(text: string, edge: 'start' | 'end', timeZone: string): stri
         : addDays(localDate(toMinute(milliseconds - 1), timeZone), 1);
 }
 
+const STAMP_LAG_MS = 1000;
+
+/** iOS reports a missing creation or modification date as the current time, which would differ at every read. */
+function stampOf(value: NativeDate): string | null {
+    const text = isoText(value);
+    return Math.abs(Date.now() - Date.parse(text)) > STAMP_LAG_MS ? text : null;
+}
+
 /** Results are live native objects whose fields can be null, so each is copied once, with a default. */
 export function copyEvent(native: ExpoCalendarEvent | LegacyEvent, timeZone: string): CalendarEvent {
     const { id, allDay, originalId, originalStartDate } = native;
@@ -45,58 +53,37 @@ export function copyEvent(native: ExpoCalendarEvent | LegacyEvent, timeZone: str
         allDay: Boolean(allDay),
         attendees: 0,
         declined: false,
+        attendanceUnknown: false,
+        free: native.availability === 'free',
         cancelled: /^cancell?ed$/.test(native.status),
         seriesId: repeats ? (originalId ?? id) : null,
         edited,
         originalStart: repeats && originalStartDate ? time(originalStartDate, 'start') : null,
-        createdAt: isoText(native.creationDate) || null,
+        createdAt: stampOf(native.creationDate),
+        modifiedAt: stampOf(native.lastModifiedDate),
     };
 }
 
 export function copyCalendar(native: ExpoCalendar, defaultId: string | null): CalendarSource {
-    const hidden = native.isVisible === false;
+    const problem = native.isVisible === false ? 'hidden' : native.isSynced === false ? 'unsynced' : null;
     return {
         id: native.id,
         title: native.title || 'Untitled calendar',
         source: native.source?.name || 'This phone',
         color: native.color ?? null,
-        allowsWrite: native.allowsModifications && !hidden,
+        allowsWrite: native.allowsModifications && problem === null,
         isPrimary: native.isPrimary === true || native.id === defaultId,
-        problem: hidden ? 'hidden' : native.isSynced === false ? 'unsynced' : null,
+        problem,
     };
 }
 
-/** iOS gives a `mailto:` URL, Android an email address. */
-const addressOf = (text: string | null | undefined): string => (text ?? '').toLowerCase().replace(/^mailto:/, '');
-
-// Google names a shared calendar itself as the organizer of its events.
-const isCalendarAddress = (address: string): boolean => address.endsWith('.calendar.google.com');
-
-const organizerOf = (native: ExpoCalendarEvent): string =>
-    addressOf(native.organizer?.url ?? native.organizer?.name ?? native.organizerEmail);
-
-/** Only someone else's event can have been declined. */
-export function isInvitation(native: ExpoCalendarEvent, owner: string | undefined): boolean {
-    const organizer = organizerOf(native);
-    return organizer !== '' && organizer !== addressOf(owner) && !native.organizer?.isCurrentUser;
-}
-
-export function readAttendance(
-    native: ExpoCalendarEvent,
-    guests: ExpoCalendarAttendee[],
-    owner: string | undefined
-): Pick<CalendarEvent, 'attendees' | 'declined'> {
-    const listed = guests.map(guest => ({ guest, address: addressOf(guest.email ?? guest.url ?? guest.name) }));
-    const people = listed.filter(
-        ({ guest, address }) => !/^(room|resource)$/.test(guest.type) && !isCalendarAddress(address)
-    );
-    const organizer = organizerOf(native);
-    const organizerUnlisted =
-        organizer !== '' &&
-        !isCalendarAddress(organizer) &&
-        !listed.some(
-            ({ guest, address }) => address === organizer || (guest.isCurrentUser && native.organizer?.isCurrentUser)
-        );
-    const user = listed.find(({ guest, address }) => guest.isCurrentUser ?? (owner && address === addressOf(owner)));
-    return { attendees: people.length + Number(organizerUnlisted), declined: user?.guest.status === 'declined' };
+/** In Turkish, Android reports a daily series with no rule. Its id at several starts still gives it away. */
+export function markUnruledSeries(rows: CalendarEvent[]): void {
+    const firstStarts = new Map<string, string>();
+    const repeated = new Set<string>();
+    for (const { id, start } of rows) {
+        if ((firstStarts.get(id) ?? start) === start) firstStarts.set(id, start);
+        else repeated.add(id);
+    }
+    for (const row of rows) if (repeated.has(row.id)) row.seriesId ??= row.id;
 }

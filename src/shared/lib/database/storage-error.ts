@@ -23,7 +23,6 @@ export class StorageError extends PlainError {
 export function toStorageError(error: unknown): StorageError {
     if (error instanceof StorageError) return error;
     if (/disk is full/.test(String(error))) return new StorageError('full', error);
-    const damaged =
-        error instanceof SyntaxError || /malformed|not a database|no such (table|column)/.test(String(error));
+    const damaged = /malformed|not a database|no such (table|column)/.test(String(error));
     return new StorageError(damaged ? 'damaged' : 'failed', error);
 }

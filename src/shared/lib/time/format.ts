@@ -13,12 +13,16 @@ export function formatHour(hour: number, uses24Hour: boolean, rest = ''): string
     return uses24Hour ? twoDigits(hour) + rest : `${hour % 12 || 12}${rest}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-export function timeFormatter(timeZone: string, uses24Hour: boolean): TimeFormatter {
-    return at => {
-        const minutes = minuteOfDay(at, timeZone);
-        return formatHour(Math.floor(minutes / HOUR), uses24Hour, `:${twoDigits(minutes % HOUR)}`);
-    };
+/** `minutes` after midnight, up to the next midnight. */
+export function formatClock(minutes: number, uses24Hour: boolean): string {
+    const hour = Math.floor(minutes / HOUR);
+    return formatHour(uses24Hour ? hour : hour % 24, uses24Hour, `:${twoDigits(minutes % HOUR)}`);
 }
+
+export const timeFormatter =
+    (timeZone: string, uses24Hour: boolean): TimeFormatter =>
+    at =>
+        formatClock(minuteOfDay(at, timeZone), uses24Hour);
 
 export function formatDuration(minutes: number): string {
     if (minutes < HOUR) return `${minutes} min`;

@@ -1,9 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
-import { BREAK_TYPES } from '@entities/plan/types';
+import { BREAK_TYPES } from '@entities/break/kinds';
+import { areValidBreakHours } from '@entities/plan/day-frame';
+import { USER_CATEGORIES } from '@entities/plan/types';
 import { PlainError } from '@shared/lib/errors';
-import { MINUTE_MS, toMinute } from '@shared/lib/time/minutes';
+import { HOUR, MINUTE_MS, toMinute } from '@shared/lib/time/minutes';
 import { fromWallClock } from '@shared/lib/time/zone';
 
 const HAS_OFFSET = /[T ]\d.*(Z|[+-]\d\d(:?\d\d)?)$/;
@@ -32,6 +34,18 @@ const count = z.preprocess(
 );
 const flag = z.boolean().nullish();
 
+const pointer = { id: id.nullish(), start: z.string().nullish(), title: z.string().nullish() };
+const clock = z
+    .string()
+    .trim()
+    .regex(/^\d?\d:\d\d$/, 'expected a time such as 09:00')
+    .transform(text => parseInt(text, 10) * HOUR + Number(text.slice(-2)));
+
+/** Names one occurrence, every event with an id, or every event with a title. */
+export type EventPointer = z.infer<z.ZodObject<typeof pointer>>;
+
+const namesEvents = (entry: EventPointer): boolean => Boolean(entry.id) || typeof entry.title === 'string';
+
 const schema = z.object({
     name: z.string().nullish(),
     timeZone: z.string().trim().refine(isTimeZone, 'expected a zone name such as Europe/Berlin'),
@@ -49,10 +63,30 @@ const schema = z.object({
             recurring: flag,
             declined: flag,
             cancelled: flag,
+            free: flag,
             app: z.enum(BREAK_TYPES).nullish(),
+            bookedFor: z.string().nullish(),
         })
     ),
-    hidden: z.array(z.object({ id, start: z.string().nullish() })).nullish(),
+    hidden: z.array(z.object({ ...pointer, free: flag }).refine(namesEvents, 'expected an id or a title')).nullish(),
+    corrections: z
+        .array(
+            z
+                .object({
+                    ...pointer,
+                    calendarId: id.nullish(),
+                    category: z.string().trim().toLowerCase().pipe(z.enum(USER_CATEGORIES)),
+                })
+                .refine(
+                    entry => namesEvents(entry) || Boolean(entry.calendarId),
+                    'expected an id, a title or a calendarId'
+                )
+        )
+        .nullish(),
+    breakHours: z
+        .object({ from: clock, to: clock })
+        .refine(areValidBreakHours, 'expected half hours within one day, at least 2 hours apart')
+        .nullish(),
 });
 
 export type Scenario = z.infer<typeof schema>;
@@ -73,10 +107,18 @@ export function parseScenario(json: unknown): Scenario {
             throw fieldError(field, `expected a time such as 2027-02-09T07:00:00+01:00, found "${text}"`);
     };
     checkTime('now', scenario.now);
-    scenario.hidden?.forEach(({ start }, index) => start && checkTime(`hidden[${index}].start`, start));
-    scenario.events.forEach(({ calendarId }, index) => {
+    const checkCalendar = (field: string, calendarId: string): void => {
         if (!scenario.calendars.some(calendar => calendar.id === calendarId))
-            throw fieldError(`events[${index}].calendarId`, `"${calendarId}" is not in calendars`);
+            throw fieldError(field, `"${calendarId}" is not in calendars`);
+    };
+    for (const list of ['hidden', 'corrections'] as const)
+        scenario[list]?.forEach(({ start }, index) => start && checkTime(`${list}[${index}].start`, start));
+    scenario.corrections?.forEach(
+        ({ calendarId }, index) => calendarId && checkCalendar(`corrections[${index}].calendarId`, calendarId)
+    );
+    scenario.events.forEach(({ calendarId, bookedFor }, index) => {
+        checkCalendar(`events[${index}].calendarId`, calendarId);
+        if (bookedFor) checkTime(`events[${index}].bookedFor`, bookedFor);
     });
     return scenario;
 }
