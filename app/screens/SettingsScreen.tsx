@@ -6,6 +6,7 @@ import { ListGroup, ListRow } from '@shared/ui/list';
 import { Page, Screen } from '@shared/ui/screen';
 import { ConfirmSheet } from '@shared/ui/sheet';
 import { Text } from '@shared/ui/text';
+import { useShowToast } from '@shared/ui/toast';
 import { useAttempt } from '@shared/ui/useAction';
 import { PlanningRows } from '@widgets/settings/PlanningRows';
 import { SubscriptionRows } from '@widgets/settings/SubscriptionRows';
@@ -13,7 +14,13 @@ import { SubscriptionRows } from '@widgets/settings/SubscriptionRows';
 export function SettingsScreen(): ReactNode {
     const agenda = useAgenda();
     const attempt = useAttempt();
+    const show = useShowToast();
     const [confirming, setConfirming] = useState(false);
+    function reset(): void {
+        // This also takes away any Undo, which would write erased data back.
+        show({ message: 'Resetting…', isProgress: true });
+        void attempt(resetLocalData(agenda).then(() => show(null)));
+    }
     return (
         <Screen title="Settings">
             <Page>
@@ -37,7 +44,7 @@ export function SettingsScreen(): ReactNode {
                     title="Reset local data?"
                     message="This forgets your calendar choices, hidden events, dismissed suggestions and session history, and cancels reminders. Your calendar and your subscription stay as they are."
                     confirmLabel="Reset"
-                    onConfirm={() => void attempt(resetLocalData(agenda))}
+                    onConfirm={reset}
                     onClose={() => setConfirming(false)}
                 />
             )}

@@ -22,6 +22,6 @@ test('the whole journey asks only for the app’s own files, logs no error and s
     const stored = (await storedText(page)).toLowerCase();
     expect(stored).toContain('titlehash');
     expect(stored).toContain('calendareventid');
-    const names = [...(await calendarTitles(page)), 'Exchange', 'iCloud', 'Personal'];
+    const names = [...(await calendarTitles(page)), 'Exchange', 'iCloud', 'Team holidays'];
     expect(names.filter(name => stored.includes(name.toLowerCase()))).toEqual([]);
 });

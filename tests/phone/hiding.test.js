@@ -364,10 +364,14 @@ describe('all repeats stay hidden a week later, after', () => {
         expect(await shownAfterRestart()).toEqual([]);
     });
 
-    test('they were hidden from an occurrence with its own title', async () => {
-        const rows = calendarApp.addSeries('Lunch', '12:00-13:00', [0, 7]);
+    test.each([false, true])('they were hidden from an occurrence with its own title (resynced: %s)', async resync => {
+        const rows = calendarApp.addSeries('Lunch', '12:00-13:00', resync ? [0, 1, 7] : [0, 7]);
         calendarApp.edit(rows[0], { title: 'Team lunch' });
         await installAndHide('Team lunch', { scope: 'series' });
+        if (resync) {
+            calendarApp.resync();
+            await launch();
+        }
         goToDay(7);
         expect(await shownAfterRestart()).toEqual([]);
     });

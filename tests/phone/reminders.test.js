@@ -4,7 +4,7 @@ import { switchReminders, syncReminders, watchReminders } from '@features/remind
 import { resetLocalData } from '@features/reset-data/reset-data';
 import { checkEntitlement } from '@features/subscribe/subscription';
 
-import { acceptAll, install, links } from '../support/agenda';
+import { acceptAll, install, launch, links } from '../support/agenda';
 import { appStore, calendarApp, disk, notificationCenter, settings } from '../support/device';
 import { at, clockOf, during } from '../support/times';
 
@@ -93,4 +93,39 @@ test('a reset cancels reminders and forgets everything but Pro, and leaves the c
     expect([await scheduled(agenda), disk.records('settings'), disk.records('links')]).toEqual([[], [], []]);
     expect(disk.records('entitlement')).toMatchObject([{ isPro: true }]);
     expect(JSON.stringify(calendarApp.rows)).toBe(rows);
+});
+
+test('each copy and repeat gets a reminder, identical twins share one, and a clashing break has none', async () => {
+    const agenda = await start();
+    await acceptAll(agenda);
+    const [row] = calendarApp.breaks();
+    calendarApp.insert({ ...row, id: 'twin' });
+    calendarApp.addSeries(row.title, '14:00-14:05', [0, 1, 2], { notes: row.notes });
+    calendarApp.add('Errand', '14:00-14:30', { day: 1 });
+    await refresh(agenda);
+    expect((await scheduled(agenda)).map(line => line.slice(0, 5))).toEqual(['10:55', '13:55', '13:55']);
+});
+
+test.each([
+    ['reads fail at launch', () => (calendarApp.access = 'denied')],
+    ['its account drops out', () => (calendarApp.calendars = [])],
+])('a reminder stays when %s', async (_, happen) => {
+    const first = await start();
+    await acceptAll(first);
+    await scheduled(first);
+    happen();
+    const agenda = await launch();
+    await syncReminders(agenda);
+    expect(await scheduled(agenda)).toEqual(AT_ELEVEN);
+});
+
+test('a colleague’s breaks get no reminder, even while the user’s own calendar is away', async () => {
+    const agenda = await start();
+    await acceptAll(agenda);
+    const [row] = calendarApp.breaks();
+    const notes = row.notes.replace('cwp1/', 'cwp1/sam-');
+    calendarApp.add(row.title, '14:00-14:05', { calendarId: calendarApp.addCalendar('Sam').id, notes });
+    calendarApp.calendars.shift();
+    await refresh(agenda);
+    expect(await scheduled(agenda)).toEqual(AT_ELEVEN);
 });

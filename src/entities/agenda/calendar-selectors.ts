@@ -47,7 +47,15 @@ export function selectWriteCalendar(state: CalendarState): CalendarSource | unde
     const preferredId = preferred && resolveRef(preferred, selectLiveRefs(state))?.id;
     const all = selectWritable(state);
     const chosen = all.filter(({ id }) => selectChosenIds(state).includes(id));
-    const candidates = chosen.length > 0 ? chosen : all;
+    const soundCount = selectCalendars(state).filter(
+        ({ id, problem }) => !problem && selectChosenIds(state).includes(id)
+    ).length;
+    // While a chosen calendar is away, its breaks mustn't fall to one that may be a colleague's.
+    const others =
+        soundCount < (state.saved.settings.selectedCalendars?.length ?? 0)
+            ? all.filter(({ isPrimary }) => isPrimary)
+            : all;
+    const candidates = chosen.length > 0 ? chosen : others;
     return all.find(({ id }) => id === preferredId) ?? candidates.find(({ isPrimary }) => isPrimary) ?? candidates[0];
 }
 

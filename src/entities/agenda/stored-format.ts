@@ -1,17 +1,20 @@
 import {
     array,
     boolean,
-    enums,
+    check,
     is,
+    maxValue,
+    minValue,
+    nonEmpty,
     nullable,
     number,
+    object,
     optional,
-    refine,
-    size,
+    picklist,
+    pipe,
     string,
-    type,
-    type Struct,
-} from 'superstruct';
+    type GenericSchema,
+} from 'valibot';
 
 import { BREAK_TYPES, LOAD_TAGS } from '@entities/break/kinds';
 import { areValidBreakHours } from '@entities/plan/day-frame';
@@ -26,19 +29,31 @@ import { NOTHING_SAVED, type Saved } from './saved';
 const createTables = (...names: string[]): string =>
     names.map(name => `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL)`).join(';\n');
 
+/** An indexed column for when each record's event ended, so that a launch needn't parse a year of records. */
+const addEndColumn = (table: string, end: string): string =>
+    `ALTER TABLE ${table} ADD COLUMN ends AS (coalesce(CASE WHEN json_valid(record) THEN ${end} END, 1e15));
+    CREATE INDEX ${table}_by_end ON ${table} (ends)`;
+
 /** Released entries never change; a new format is a new entry. */
 export const MIGRATIONS: readonly string[] = [
     createTables('settings', 'hides', 'dismissals', 'links', 'runs', 'entitlement'),
-    `${createTables('corrections', 'answers')};
-    CREATE TABLE set_aside (name TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL)`,
+    [
+        createTables('corrections', 'answers'),
+        'CREATE TABLE set_aside (name TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL)',
+        addEndColumn(
+            'hides',
+            `CASE record ->> '$.scope' WHEN 'one' THEN max(record ->> '$.anchors[0].end', record ->> '$.anchors[#-1].end') END`
+        ),
+        addEndColumn('links', `record ->> '$.end'`),
+    ].join(';\n'),
 ];
 
 /** Any minute that a `Date` can show as a year of four digits. */
-const minute = size(number(), -1e9, 4e9);
+const minute = pipe(number(), minValue(-1e9), maxValue(4e9));
 const span = { start: minute, end: minute };
-const category = enums([...USER_CATEGORIES, 'automatic']);
+const category = picklist([...USER_CATEGORIES, 'automatic']);
 const calendarRef = { id: string(), titleHash: string(), sourceHash: string(), namesakeIds: optional(array(string())) };
-const anchor = type({
+const anchor = object({
     ...span,
     eventId: string(),
     calendarId: string(),
@@ -51,71 +66,72 @@ const anchor = type({
 const selection = {
     id: string(),
     salt: optional(string()),
-    scope: enums(SCOPES),
-    anchors: size(array(anchor), 1, Infinity),
+    scope: picklist(SCOPES),
+    anchors: pipe(array(anchor), nonEmpty()),
 };
 
 type Check = (record: unknown, id: string) => boolean;
 
 const shaped =
-    <Value, Schema>(struct: Struct<Value, Schema>): Check =>
+    (schema: GenericSchema): Check =>
     record =>
-        is(record, struct);
+        is(schema, record);
 
 /** A record that holds its own id must be filed under it, or it could never be removed. */
 const filedBy =
-    (field: string, check: Check): Check =>
+    (field: string, isShaped: Check): Check =>
     (record, id) =>
-        check(record, id) && (record as Record<string, unknown>)[field] === id;
+        isShaped(record, id) && (record as Record<string, unknown>)[field] === id;
 
 const SETTINGS: Record<keyof Saved['settings'], Check> = {
-    selectedCalendars: shaped(array(type({ ...calendarRef, label: optional(string()) }))),
-    calendarSettings: shaped(array(type({ ...calendarRef, category }))),
-    defaultWriteCalendar: shaped(nullable(type(calendarRef))),
-    breakHours: shaped(refine(type({ from: number(), to: number() }), 'hours', areValidBreakHours)),
+    selectedCalendars: shaped(array(object({ ...calendarRef, label: optional(string()) }))),
+    calendarSettings: shaped(array(object({ ...calendarRef, category }))),
+    defaultWriteCalendar: shaped(nullable(object(calendarRef))),
+    breakHours: shaped(pipe(object({ from: number(), to: number() }), check(areValidBreakHours))),
     titleSalt: shaped(string()),
     remindersOn: shaped(boolean()),
     remindersOffered: shaped(boolean()),
     onboardingDone: shaped(boolean()),
 };
 
-const link = type({
+const link = object({
     ...span,
     ref: string(),
-    type: enums(BREAK_TYPES),
-    loadTag: enums(LOAD_TAGS),
+    type: picklist(BREAK_TYPES),
+    loadTag: picklist(LOAD_TAGS),
     sessionId: nullable(string()),
     needId: nullable(string()),
     calendarEventId: string(),
     calendarId: string(),
-    calendar: optional(type(calendarRef)),
+    calendar: optional(object(calendarRef)),
     createdAt: minute,
     bookedHere: optional(boolean()),
     kept: optional(boolean()),
 });
 
-const entitlement = type({ isPro: boolean(), expiresAt: nullable(number()), checkedAt: minute, seenAt: minute });
+const entitlement = object({ isPro: boolean(), expiresAt: nullable(number()), checkedAt: minute, seenAt: minute });
 
 /** A past event can still be moved into the coming days, so what is known of it is used for this long. */
 const REMEMBERED_FOR = 30 * DAY;
 
 export function openSaved(file: DatabaseFile, now: Minute): Promise<Database<Saved>> {
-    const longAgo = now - REMEMBERED_FOR;
-    const oneOffLongAgo = `record ->> '$.scope' = 'one' AND max(record ->> '$.anchors[0].end', record ->> '$.anchors[#-1].end') < ${longAgo}`;
+    const endedLongAgo = { column: 'ends', before: now - REMEMBERED_FOR };
     return openDatabase(file, MIGRATIONS, NOTHING_SAVED, {
         settings: { isValid: (record, id) => SETTINGS[id as keyof typeof SETTINGS]?.(record, id) ?? false },
         hides: {
-            isValid: filedBy('id', shaped(type({ ...selection, allowBreaks: boolean(), hiddenAt: minute }))),
-            expired: oneOffLongAgo,
+            isValid: filedBy('id', shaped(object({ ...selection, allowBreaks: boolean(), hiddenAt: minute }))),
+            expired: endedLongAgo,
         },
         corrections: {
-            isValid: filedBy('id', shaped(type({ ...selection, category, correctedAt: minute }))),
-            dormant: oneOffLongAgo,
+            isValid: filedBy('id', shaped(object({ ...selection, category, correctedAt: minute }))),
         },
-        answers: { isValid: shaped(type({ answeredAt: minute })) },
+        answers: { isValid: shaped(object({ answeredAt: minute })) },
         // A need's id begins with its date, which has passed in every zone once it is two UTC days old.
-        dismissals: { isValid: shaped(type({ dismissedAt: minute })), expired: `id < '${utcDate(now - DAY)}'` },
-        links: { isValid: filedBy('ref', shaped(link)), dormant: `record ->> '$.end' < ${longAgo}` },
+        dismissals: {
+            isValid: shaped(object({ dismissedAt: minute })),
+            expired: { column: 'id', before: `'${utcDate(now - DAY)}'` },
+        },
+        links: { isValid: filedBy('ref', shaped(link)), dormant: endedLongAgo },
         // No screen shows past sessions.
         runs: null,
         entitlement: { isValid: shaped(entitlement) },

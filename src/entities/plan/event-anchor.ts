@@ -64,8 +64,12 @@ export function locate(anchor: EventAnchor, index: EventIndex, salt: string): Oc
 }
 
 /** False for a one-off, and for an occurrence that iOS gave a new id: neither leads to the other repeats. */
-export const namesItsSeries = ({ id, seriesId, edited }: CalendarEvent, anchor: EventAnchor): boolean =>
-    seriesId !== null && (!edited || seriesId !== id || seriesId === anchor.seriesId);
+export const namesItsSeries = (
+    { id, seriesId, edited }: CalendarEvent,
+    anchor: EventAnchor,
+    index: EventIndex
+): boolean =>
+    seriesId !== null && (!edited || seriesId !== id || seriesId === anchor.seriesId || index.withId(id).length > 1);
 
 const hasTimeOfDay = (anchor: EventAnchor, { event, row }: Occurrence): boolean =>
     row.seriesId !== null &&

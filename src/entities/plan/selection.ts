@@ -24,10 +24,25 @@ export function selectionOf(event: PlanEvent, scope: Scope, id: string, salt: st
 /** An occurrence that shows which series this is now, whether or not the anchored one is among these events. */
 export function findSeries(selection: Selection, anchor: EventAnchor, index: EventIndex): Occurrence | undefined {
     const anchored = locate(anchor, index, saltOf(selection));
-    return anchored && namesItsSeries(anchored.row, anchor) ? anchored : locateRepeat(anchor, index, saltOf(selection));
+    if (anchored && namesItsSeries(anchored.row, anchor, index)) return anchored;
+    // After a resync, an edited occurrence's new id is its series' too.
+    return locateRepeat(anchor, index, saltOf(selection)) ?? (anchored?.row.seriesId ? anchored : undefined);
 }
 
+/** Most single events that were ever chosen are past, and this spares them the search. */
+const isOutOfView = ({ scope, anchors }: Selection, index: EventIndex): boolean =>
+    scope === 'one' &&
+    anchors.every(
+        ({ eventId, seriesId, start, slot }) =>
+            index.withId(eventId).length +
+                index.withId(seriesId ?? eventId).length +
+                index.at(start).length +
+                index.at(slot).length ===
+            0
+    );
+
 export function selectedEvents(selection: Selection, index: EventIndex): PlanEvent[] {
+    if (isOutOfView(selection, index)) return [];
     const events = selection.anchors.flatMap(anchor => {
         if (selection.scope === 'title')
             return index.withTitle(saltOf(selection), anchor.titleHash).filter(event => !event.booking);
@@ -77,7 +92,7 @@ function nextAnchor(selection: Selection, anchor: EventAnchor, index: EventIndex
     }
     const anchored = locate(anchor, index, saltOf(selection));
     // Only this anchor ties a replaced occurrence to its series, so it stays while that is in view.
-    if (anchored && !namesItsSeries(anchored.row, anchor)) return undefined;
+    if (anchored && !namesItsSeries(anchored.row, anchor, index)) return undefined;
     const found = findSeries(selection, anchor, index);
     // An edited occurrence has a title of its own and may be deleted alone, so an unedited one is a better anchor.
     return found?.row.seriesId ? (index.withId(found.row.seriesId).find(({ row }) => !row.edited) ?? found) : undefined;
@@ -89,6 +104,7 @@ export function reanchor<Entry extends Selection>(
     index: EventIndex,
     liveCalendarIds: ReadonlySet<string>
 ): Entry {
+    if (isOutOfView(selection, index)) return selection;
     const anchors = selection.anchors.map(anchor => {
         const found = nextAnchor(selection, anchor, index);
         if (!found) return anchor;

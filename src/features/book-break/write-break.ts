@@ -1,6 +1,6 @@
 import { tick, type Agenda, type AgendaState, type UnsureWrite } from '@entities/agenda/agenda';
 import type { Recheck } from '@entities/agenda/attendance';
-import { selectWriteCalendar } from '@entities/agenda/calendar-selectors';
+import { selectWritable, selectWriteCalendar } from '@entities/agenda/calendar-selectors';
 import { readCalendar } from '@entities/agenda/read-calendar';
 import { refreshChanges } from '@entities/agenda/refresh';
 import { dismiss, remove, together } from '@entities/agenda/saved';
@@ -26,12 +26,13 @@ export const describeWriteFailure = (error: unknown, otherwise: string): string 
 /** Why nothing can be added to a calendar right now, if that is so. */
 export function selectWriteObstacle(state: AgendaState): string | null {
     if (state.access && state.access !== 'granted') return 'Calendar access is off, so nothing can be added.';
-    return state.calendars && !selectWriteCalendar(state) ? NO_WRITABLE_CALENDAR : null;
+    return state.calendars && selectWritable(state).length === 0 ? NO_WRITABLE_CALENDAR : null;
 }
 
 export function requireWriteCalendar(state: AgendaState): CalendarSource {
     const calendar = selectWriteCalendar(state);
-    if (!calendar) throw new PlainError(NO_WRITABLE_CALENDAR);
+    if (!calendar)
+        throw new PlainError(selectWriteObstacle(state) ?? 'Pick a Default Write Calendar in Settings first.');
     return calendar;
 }
 

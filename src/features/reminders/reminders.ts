@@ -66,13 +66,11 @@ export function syncReminders(agenda: Agenda): Promise<void> {
 
 /** Keeps reminders in step with the breaks, the setting and the way times are written. */
 export function watchReminders(agenda: Agenda): () => void {
-    const inputs = (state: AgendaState): string =>
-        state.saved.settings.remindersOn
-            ? JSON.stringify([selectWantedReminders(state), Object.keys(state.saved.links).length])
-            : '';
-    let last = inputs(agenda.store.get());
+    const wantedNow = (state = agenda.store.get()): Reminder[] | null =>
+        state.saved.settings.remindersOn ? selectWantedReminders(state) : null;
+    let last = wantedNow();
     return agenda.store.subscribe(() => {
-        const next = inputs(agenda.store.get());
+        const next = wantedNow();
         if (next === last) return;
         last = next;
         void syncReminders(agenda);

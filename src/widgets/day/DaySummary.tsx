@@ -81,7 +81,7 @@ export function DaySummary({ day, now, formatTime }: Props): ReactNode {
                 <Breakdown day={day} formatTime={formatTime} />
             </View>
             <QuestionCard date={load.date} />
-            <View style={[layout.spread, { minHeight: TOUCH_TARGET }]}>
+            <View style={[layout.spread, { minHeight: TOUCH_TARGET, alignContent: 'center' }]}>
                 <SectionLabel>Timeline</SectionLabel>
                 {hiddenCount > 0 && (
                     <Tappable

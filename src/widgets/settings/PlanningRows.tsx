@@ -29,7 +29,7 @@ function describeCalendars(state: AgendaState): string {
 }
 
 const describeWriteCalendar = (state: AgendaState): string =>
-    shorten(selectWriteCalendar(state)?.title ?? selectObstacle(state) ?? 'None available', 60);
+    shorten(selectWriteCalendar(state)?.title ?? selectObstacle(state) ?? 'None', 60);
 
 function describeBreakHours(state: AgendaState): string {
     const { from, to } = selectBreakHours(state);

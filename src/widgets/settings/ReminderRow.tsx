@@ -11,6 +11,7 @@ export function ReminderRow(): ReactNode {
     const on = useAgendaState(state => state.saved.settings.remindersOn ?? false);
     // A new reading follows every return to the app, which is when the permission may have changed.
     const reading = useAgendaState(state => state.reading);
+    const problem = useAgendaState(state => state.reminderProblem);
     const [permitted, setPermitted] = useState(true);
     useEffect(
         () => void agenda.services.notifier.hasPermission().then(setPermitted, () => undefined),
@@ -21,7 +22,7 @@ export function ReminderRow(): ReactNode {
             icon="Bell"
             kind="switch"
             title="Reminder before sessions"
-            detail={on && !permitted ? NOTIFICATIONS_OFF : '5 minutes ahead'}
+            detail={on && !permitted ? NOTIFICATIONS_OFF : (problem ?? '5 minutes ahead')}
             on={on}
             onPress={() => void attempt(switchReminders(agenda, !on))}
         />

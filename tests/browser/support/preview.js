@@ -27,7 +27,8 @@ async function open(page, scenario) {
 }
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const tap = (page, role, name) => page.getByRole(role, { name }).first().click();
+const openTab = (page, name) => tap(page, 'tab', name);
 
 async function press(page, ...names) {
     for (const name of names) await button(page, name).first().click();
@@ -41,6 +42,14 @@ async function onboard(page) {
 
 const setStandIn = (page, name, change) =>
     page.evaluate(([standIn, state]) => window.preview[standIn].state.set(state), [name, change]);
+
+/** Changes the stand-in calendar, as if the user had left the app to do so and then returned. */
+async function changeCalendar(page, change) {
+    await setStandIn(page, 'calendar', change(await page.evaluate(() => window.preview.calendar.state.get())));
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+const editEvents = (page, edit) => changeCalendar(page, ({ events }) => ({ events: edit(events) }));
 
 const calendarTitles = page =>
     page.evaluate(() => window.preview.calendar.state.get().events.map(({ title }) => title));
@@ -68,6 +77,8 @@ const expectStored = (page, text) => expect.poll(async () => (await storedText(p
 module.exports = {
     button,
     calendarTitles,
+    changeCalendar,
+    editEvents,
     event,
     expectStored,
     onboard,
@@ -78,4 +89,5 @@ module.exports = {
     setStandIn,
     storedText,
     swipe,
+    tap,
 };

@@ -68,3 +68,24 @@ test('Unhide All also clears an entry whose event is gone', async () => {
     await press('Unhide All');
     expect(text('Nothing is hidden')).toBeOnTheScreen();
 });
+
+test('the swipe’s toast can open the time, and a note names a hidden event as the cause', async () => {
+    calendarApp.add('Deep work', '10:00-12:00');
+    calendarApp.add('Partner away', '12:00-18:00');
+    await openToday();
+    await swipe('Partner away');
+    expect(text('A hidden event takes the room for a reset soon after 12:00.')).toBeOnTheScreen();
+    await press('I’m free then');
+    expect([button('Accept Breathing reset at 12:00'), text(/^A hidden event/)]).toEqual([expect.anything(), null]);
+});
+
+test('a day’s count opens that day’s hidden events only', async () => {
+    calendarApp.add('Dentist', '09:00-10:00');
+    calendarApp.add('Errand', '09:00-10:00', { day: 1 });
+    await openToday();
+    await swipe('Dentist');
+    await press('Back', /^Tomorrow:/);
+    await swipe('Errand');
+    await press('1 hidden');
+    expect([button('Unhide Errand'), button('Unhide Dentist')]).toEqual([expect.anything(), null]);
+});

@@ -1,3 +1,4 @@
+import { TextDecoder } from 'node:util';
 import initSqlJs from 'sql.js';
 
 import { bridged } from './bridge';
@@ -7,9 +8,16 @@ import { bridged } from './bridge';
 let engine;
 let file;
 
+/** Expo's own decoder is JavaScript, and would make text far slower to read than native SQLite does. */
+async function startEngine() {
+    const expoDecoder = global.TextDecoder;
+    global.TextDecoder = TextDecoder;
+    return initSqlJs().finally(() => (global.TextDecoder = expoDecoder));
+}
+
 export const disk = {
     async reset(bytes) {
-        engine ??= await initSqlJs();
+        engine ??= await startEngine();
         file?.close();
         file = new engine.Database(bytes);
     },

@@ -1,16 +1,22 @@
 import { logFailure } from '../log';
 import type { SqlConnection } from './connection';
 
-/** How one table is loaded. The conditions are SQL over `id` and `record`, which is valid JSON. */
+/** The records whose indexed `column` is below an SQL value. */
+interface Cutoff {
+    column: string;
+    before: string | number;
+}
+
+/** How one table is loaded. */
 export interface TableRules {
     isValid(record: unknown, id: string): boolean;
     /** Records that stay in the file, but aren't loaded. */
-    dormant?: string;
+    dormant?: Cutoff;
     /** Records that are deleted. */
-    expired?: string;
+    expired?: Cutoff;
 }
 
-export interface StoredRow {
+interface StoredRow {
     name: string;
     id: string;
     /** Null for one that has expired. */
@@ -24,7 +30,8 @@ export interface LoadedTables {
     deletions: string[];
 }
 
-const holds = (condition = '0'): string => `CASE WHEN json_valid(record) THEN coalesce(${condition}, 0) ELSE 0 END`;
+const where = (comparison: '<' | '>=', cutoff?: Cutoff): string =>
+    cutoff ? `WHERE ${cutoff.column} ${comparison} ${cutoff.before}` : '';
 
 function parse(text: string): unknown {
     try {
@@ -43,10 +50,10 @@ export async function loadTables(
     const query = [
         ...loaded.map(
             ({ name, dormant, expired }) =>
-                `SELECT '${name}' AS name, id, record FROM ${name} WHERE NOT ${holds(expired ?? dormant)}`
+                `SELECT '${name}' AS name, id, record FROM ${name} ${where('>=', expired ?? dormant)}`
         ),
         ...loaded.flatMap(({ name, expired }) =>
-            expired ? `SELECT '${name}', '', NULL WHERE EXISTS (SELECT 1 FROM ${name} WHERE ${holds(expired)})` : []
+            expired ? `SELECT '${name}', '', NULL WHERE EXISTS (SELECT 1 FROM ${name} ${where('<', expired)})` : []
         ),
     ].join(' UNION ALL ');
 
@@ -58,7 +65,7 @@ export async function loadTables(
     for (const row of await connection.getAllAsync<StoredRow>(query, [])) {
         const { isValid, expired } = tables[row.name]!;
         if (row.record === null) {
-            result.deletions.push(`DELETE FROM ${row.name} WHERE ${holds(expired)}`);
+            result.deletions.push(`DELETE FROM ${row.name} ${where('<', expired)}`);
             continue;
         }
         const record = parse(row.record);
