@@ -16,6 +16,7 @@ import { LibraryScreen } from '../screens/LibraryScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PlayerScreen } from '../screens/PlayerScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SessionScreen } from '../screens/SessionScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SuggestionsScreen } from '../screens/SuggestionsScreen';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactNode {
                     <Stack.Screen name="HiddenEvents" component={HiddenEventsScreen} />
                     <Stack.Screen name="Corrections" component={CorrectionsScreen} />
                     <Stack.Screen name="BreakHours" component={BreakHoursScreen} />
+                    <Stack.Screen name="Privacy" component={PrivacyScreen} />
                     <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
                         <Stack.Screen name="Player" component={PlayerScreen} />
                         <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -27,7 +27,7 @@ function Feed({ todayLevel }: { todayLevel: Level | undefined }): ReactNode {
             />
             {todayLevel && <Text variant="caption" tone="secondary">{`Today’s load is ${todayLevel}.`}</Text>}
             {INSIGHTS.filter(({ loadLevels }) => filter === 'all' || loadLevels.includes(filter)).map(insight => (
-                <InsightCard key={insight.id} insight={insight} />
+                <InsightCard key={insight.id} insight={insight} withLevels={filter === 'all'} />
             ))}
         </Page>
     );

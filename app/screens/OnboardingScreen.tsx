@@ -66,11 +66,7 @@ export function OnboardingScreen({ onFinish }: Props): ReactNode {
         step < INTRO_CARDS.length - 1 ? (
             <Button label="Next" onPress={next} />
         ) : (
-            <Button
-                label="Connect Calendar"
-                disabled={busy}
-                onPress={() => run(() => attempt(askForAccess(agenda)).then(next))}
-            />
+            <Button label="Continue" busy={busy} onPress={() => run(() => attempt(askForAccess(agenda)).then(next))} />
         );
     return (
         <Screen footer={button}>

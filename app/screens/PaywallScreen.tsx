@@ -1,7 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { usePaywall } from '@features/subscribe/usePaywall';
+import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectIsUnconfirmed } from '@entities/entitlement/entitlement';
+import { UnconfirmedCard } from '@features/subscribe/UnconfirmedCard';
+import { useOffers } from '@features/subscribe/useOffers';
+import { usePaywall, type Paywall } from '@features/subscribe/usePaywall';
 import { Button } from '@shared/ui/button';
 import { Icon, type IconName } from '@shared/ui/icon';
 import { layout } from '@shared/ui/layout';
@@ -10,26 +14,38 @@ import { Notice } from '@shared/ui/notice';
 import { Page, Screen } from '@shared/ui/screen';
 import { Text } from '@shared/ui/text';
 import { SPACE } from '@shared/ui/theme';
+import { useLegalLinks } from '@widgets/legal/useLegalLinks';
 import { OfferCards } from '@widgets/paywall/OfferCards';
 
 const BENEFITS: [IconName, string][] = [
     ['CalendarDays', 'Your load for all three days'],
     ['ListChecks', 'Breaks placed in real gaps, and added to your calendar'],
-    ['EyeOff', 'Hide events that aren’t load'],
+    ['EyeOff', 'Hide events, or say what they count as'],
     ['Wind', 'The whole session library'],
     ['BookOpen', 'Insights matched to your day'],
 ];
 
-export function PaywallScreen(): ReactNode {
-    const { offers, notice, busy, retry, buy, restore } = usePaywall();
+function SalesPage({ notice, busy, buy, restore }: Paywall): ReactNode {
+    const { offers, failure, retry } = useOffers();
+    const { openPrivacy, openTerms } = useLegalLinks();
     const [chosenId, setChosenId] = useState<string>();
-    const listed = Array.isArray(offers) ? offers : [];
-    const chosen = listed.find(({ id }) => id === chosenId) ?? listed[0];
+    const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];
     const footer = (
         <>
-            {notice && <Notice {...notice} />}
+            {notice && (
+                <Notice
+                    tone={notice.isError ? 'error' : 'tint'}
+                    message={notice.message}
+                    onPress={notice.action?.onPress}
+                />
+            )}
             {chosen && <Text variant="label" center>{`${chosen.price} every ${chosen.period}`}</Text>}
-            <Button label="Subscribe" disabled={busy || !chosen} onPress={() => chosen && buy(chosen)} />
+            <Button
+                label={busy ? 'Waiting for the store…' : 'Subscribe'}
+                busy={busy}
+                disabled={!busy && !chosen}
+                onPress={() => chosen && buy(chosen)}
+            />
         </>
     );
     return (
@@ -41,22 +57,34 @@ export function PaywallScreen(): ReactNode {
                         <Text style={layout.fill}>{benefit}</Text>
                     </View>
                 ))}
-                {offers === 'loading' && <Waiting label="Asking the store for prices" />}
-                {offers === 'failed' && (
-                    <MessageCard
-                        icon="TriangleAlert"
-                        title="Prices couldn’t be loaded"
-                        message="Subscribing needs a connection to the store."
-                    >
+                {!chosen && !failure && <Waiting label="Asking the store for prices" />}
+                {failure && (
+                    <MessageCard icon="TriangleAlert" title="Prices couldn’t be loaded" message={failure}>
                         <Button small variant="outline" label="Try Again" onPress={retry} />
                     </MessageCard>
                 )}
-                {chosen && <OfferCards offers={listed} chosen={chosen} onChoose={({ id }) => setChosenId(id)} />}
+                {chosen && <OfferCards offers={offers} chosen={chosen} onChoose={({ id }) => setChosenId(id)} />}
                 <Text variant="caption" tone="secondary" center>
                     Payment is charged to your store account. The subscription renews automatically at the same price
                     unless you cancel at least 24 hours before the period ends. You can cancel at any time in the store.
                 </Text>
-                <Button small variant="ghost" label="Restore" disabled={busy} onPress={restore} />
+                <View style={[layout.wrap, layout.centered]}>
+                    <Button small variant="ghost" label="Restore" disabled={busy} onPress={restore} />
+                    <Button small variant="ghost" label="Privacy" onPress={openPrivacy} />
+                    <Button small variant="ghost" label="Terms" onPress={openTerms} />
+                </View>
+            </Page>
+        </Screen>
+    );
+}
+
+export function PaywallScreen(): ReactNode {
+    const paywall = usePaywall();
+    if (!useAgendaState(selectIsUnconfirmed)) return <SalesPage {...paywall} />;
+    return (
+        <Screen title="Pro" leave="close">
+            <Page>
+                <UnconfirmedCard />
             </Page>
         </Screen>
     );

@@ -8,12 +8,14 @@ import { ConfirmSheet } from '@shared/ui/sheet';
 import { Text } from '@shared/ui/text';
 import { useShowToast } from '@shared/ui/toast';
 import { useAttempt } from '@shared/ui/useAction';
+import { useLegalLinks } from '@widgets/legal/useLegalLinks';
 import { PlanningRows } from '@widgets/settings/PlanningRows';
 import { SubscriptionRows } from '@widgets/settings/SubscriptionRows';
 
 export function SettingsScreen(): ReactNode {
     const agenda = useAgenda();
     const attempt = useAttempt();
+    const { openPrivacy, openTerms } = useLegalLinks();
     const show = useShowToast();
     const [confirming, setConfirming] = useState(false);
     function reset(): void {
@@ -27,6 +29,8 @@ export function SettingsScreen(): ReactNode {
                 <PlanningRows />
                 <SubscriptionRows />
                 <ListGroup label="Your data">
+                    <ListRow icon="ShieldCheck" title="Privacy" onPress={openPrivacy} />
+                    <ListRow icon="ExternalLink" kind="action" title="Terms" onPress={openTerms} />
                     <ListRow
                         icon="Trash2"
                         kind="action"

@@ -72,7 +72,7 @@ export function SuggestionsScreen(): ReactNode {
         <Screen
             title="Suggestions"
             status={<ReadingSpinner />}
-            floating={!hasActions && <AddBreakButton />}
+            control={<AddBreakButton />}
             footer={hasActions && actions}
         >
             <Gated feature={FEATURE}>

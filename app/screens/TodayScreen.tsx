@@ -8,7 +8,7 @@ import { ThreeDayOutlook } from '@widgets/today/ThreeDayOutlook';
 
 export function TodayScreen(): ReactNode {
     return (
-        <Screen title="Today" status={<ReadingSpinner />} floating={<AddBreakButton />}>
+        <Screen title="Today" status={<ReadingSpinner />} control={<AddBreakButton />}>
             <PlanPage>
                 <ThreeDayOutlook />
             </PlanPage>

@@ -18,8 +18,19 @@ const SUBSCRIPTIONS_PAGE = Platform.select({
     default: 'https://play.google.com/store/account/subscriptions',
 });
 
+const STANDARD_TERMS = Platform.select({
+    ios: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+    default: 'https://play.google.com/about/play-terms/',
+});
+
+interface AppExtras {
+    productIds?: string[];
+    privacyUrl?: string;
+    termsUrl?: string;
+}
+
 export function createPhoneServices(): Services {
-    const productIds: string[] = Constants.expoConfig?.extra?.productIds ?? [];
+    const { productIds = [], privacyUrl, termsUrl }: AppExtras = Constants.expoConfig?.extra ?? {};
     return {
         calendar: createPhoneCalendar(calendarLibrary, legacyCalendarLibrary, deviceClock.timeZone),
         billing: createPhoneBilling(storeLibrary, productIds, deviceClock.now),
@@ -29,5 +40,7 @@ export function createPhoneServices(): Services {
         newId: randomUUID,
         openSystemSettings: () => Linking.openSettings(),
         openStoreSubscriptions: () => Linking.openURL(SUBSCRIPTIONS_PAGE),
+        openTerms: () => Linking.openURL(termsUrl || STANDARD_TERMS),
+        openPrivacyPolicy: privacyUrl ? () => Linking.openURL(privacyUrl) : undefined,
     };
 }

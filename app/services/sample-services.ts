@@ -34,5 +34,6 @@ export function createSampleServices(): SampleServices {
         newId: randomUUID,
         openSystemSettings: notHere('the app’s page in Settings'),
         openStoreSubscriptions: notHere('your subscriptions in the store'),
+        openTerms: notHere('the terms of use'),
     };
 }

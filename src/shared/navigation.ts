@@ -11,6 +11,7 @@ export type StackRoutes = {
     Session: { sessionId: string };
     Player: { sessionId: string };
     Paywall: undefined;
+    Privacy: undefined;
     Calendars: undefined;
     HiddenEvents: { date: IsoDate } | undefined;
     Corrections: undefined;

@@ -21,7 +21,7 @@ const calls = (hours, day) =>
 test('acceptance 1: denied access ends on the Library, and Today offers Settings', async ({ page }) => {
     await page.goto('./');
     await setStandIn(page, 'calendar', { answer: 'denied' });
-    await press(page, 'Next', 'Next', 'Connect Calendar', 'Continue to the Library');
+    await press(page, 'Next', 'Next', 'Continue', 'Continue to the Library');
     await expect(page.getByText('library.', { exact: true })).toBeVisible();
     await openTab(page, 'Today');
     await expect(page.getByRole('heading', { name: 'Calendar access is off' })).toBeVisible();

@@ -1,7 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { layoutFaults } = require('./support/layout');
-const { button, event, open, openTab, press, scenarioOf, swipe } = require('./support/preview');
+const { button, click, event, open, openTab, press, scenarioOf, swipe } = require('./support/preview');
 const { scrollTo } = require('./support/tour');
 
 test.use({ viewport: { width: 320, height: 640 } });
@@ -24,7 +24,7 @@ test('odd titles stay text and break no layout, from the timeline to the hidden 
         await scrollTo(page, row);
         expect(await layoutFaults(page)).toEqual([]);
         await page.screenshot({ path: info.outputPath(`row-${index}.png`) });
-        await row.click();
+        await click(row);
         await expect(page.getByRole('dialog').getByText(shown)).toBeVisible();
         expect(await layoutFaults(page)).toEqual([]);
         await press(page, 'Hide');
@@ -49,7 +49,7 @@ test('20,001 events are refused, and the way out works', async ({ page }) => {
     await expect(page.getByText(/more than 20,000 events.*Work/)).toBeVisible();
     await openTab(page, 'Settings');
     await press(page, /^Calendars/);
-    await page.getByRole('switch').click();
+    await click(page.getByRole('switch'));
     await press(page, 'Back');
     await openTab(page, 'Today');
     await expect(page.getByText('Choose a calendar to read')).toBeVisible();

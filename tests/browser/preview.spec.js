@@ -1,10 +1,10 @@
 const { expect, test } = require('@playwright/test');
 
-const { button, expectStored, onboard, openTab, press } = require('./support/preview');
+const { button, expectStored, onboard, openTab, press, tap } = require('./support/preview');
 
 async function flip(page, name) {
     await press(page, 'Controls');
-    await page.getByRole('switch', { name }).click();
+    await tap(page, 'switch', name);
     await press(page, 'Close');
 }
 

@@ -15,11 +15,25 @@ test('iOS asks for the calendar only, and has no push entitlement', () => {
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
 });
 
+test('iOS uses the scene life cycle, without which iOS 27 stops the app at launch', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+        { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
+    ]);
+});
+
 test('Android asks only for what the app uses, and has backup off', () => {
     const { 'uses-permission': permissions, application } = android.manifest.manifest;
     const kept = permissions
         .filter(({ $ }) => $['tools:node'] !== 'remove')
         .map(({ $ }) => $['android:name'].split('.').pop());
-    expect(kept.sort()).toEqual(['BILLING', 'INTERNET', 'READ_CALENDAR', 'VIBRATE', 'WRITE_CALENDAR']);
+    expect(kept.sort()).toEqual([
+        'BILLING',
+        'INTERNET',
+        'READ_CALENDAR',
+        'SCHEDULE_EXACT_ALARM',
+        'VIBRATE',
+        'WRITE_CALENDAR',
+    ]);
     expect(application[0].$['android:allowBackup']).toBe('false');
 });

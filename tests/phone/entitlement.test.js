@@ -1,4 +1,4 @@
-import { selectIsPro } from '@entities/agenda/plan-selectors';
+import { selectIsPro } from '@entities/entitlement/entitlement';
 import { checkEntitlement, markClock, restorePurchases, subscribe } from '@features/subscribe/subscription';
 
 import { launch } from '../support/agenda';
@@ -15,16 +15,20 @@ async function isProOnLaunchAt(time) {
 
 beforeEach(async () => subscribe(await launch(), 'pro.monthly'));
 
+/** The phone never hears of the renewal, so iOS answers with no purchases. */
+const goOfflineAcrossRenewal = () => Object.assign(appStore, { offline: true, purchases: [] });
+
 test('Pro holds for seven days without the store, and returns with it', async () => {
-    appStore.offline = true;
+    goOfflineAcrossRenewal();
     expect(await isProOnLaunchAt(at('07:00', 7))).toBe(true);
     expect(await isProOnLaunchAt(at('07:01', 7))).toBe(false);
     appStore.offline = false;
+    appStore.subscribe();
     expect(await isProOnLaunchAt(at('07:02', 7))).toBe(true);
 });
 
 test('setting the clock back doesn’t stretch the seven days', async () => {
-    appStore.offline = true;
+    goOfflineAcrossRenewal();
     expect(await isProOnLaunchAt(at('07:00', 6))).toBe(true);
     expect(await isProOnLaunchAt(at('06:30', 6))).toBe(true);
     expect(await isProOnLaunchAt(at('07:00', 1))).toBe(false);

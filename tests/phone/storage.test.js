@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createPhoneServices } from '@app/services/phone-services';
 import { openAgenda } from '@entities/agenda/agenda';
-import { selectIsPro } from '@entities/agenda/plan-selectors';
+import { selectIsPro } from '@entities/entitlement/entitlement';
 import { NOTHING_SAVED, put } from '@entities/agenda/saved';
 import { MIGRATIONS, openSaved } from '@entities/agenda/stored-format';
 import { openDatabase } from '@shared/lib/database/database';

@@ -53,7 +53,10 @@ export const stale = agenda => days(agenda).flatMap(day => day.stale);
 export async function withTimePassing(work) {
     let settled = false;
     void Promise.allSettled([work]).then(() => (settled = true));
-    while (!settled) await jest.advanceTimersByTimeAsync(bridge.latencyMs || 1000);
+    for (let step = 0; !settled; step++) {
+        if (step > 10_000) throw new Error('It never settled');
+        await jest.advanceTimersByTimeAsync(bridge.latencyMs || 1000);
+    }
     return work;
 }
 

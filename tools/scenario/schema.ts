@@ -6,7 +6,7 @@ import { areValidBreakHours } from '@entities/plan/day-frame';
 import { USER_CATEGORIES } from '@entities/plan/types';
 import { PlainError } from '@shared/lib/errors';
 import { HOUR, MINUTE_MS, toMinute } from '@shared/lib/time/minutes';
-import { fromWallClock } from '@shared/lib/time/zone';
+import { fromWallClock, isTimeZone } from '@shared/lib/time/zone';
 
 const HAS_OFFSET = /[T ]\d.*(Z|[+-]\d\d(:?\d\d)?)$/;
 
@@ -17,14 +17,6 @@ export function parseTime(written: string, timeZone: string): number {
     if (HAS_OFFSET.test(text)) return parseISO(text).getTime();
     const wall = parseISO(text.length === 10 ? `${text}T00:00Z` : `${text}Z`).getTime();
     return Number.isNaN(wall) ? NaN : fromWallClock(toMinute(wall), timeZone) * MINUTE_MS + (wall % MINUTE_MS);
-}
-
-function isTimeZone(timeZone: string): boolean {
-    try {
-        return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-    } catch {
-        return false;
-    }
 }
 
 const id = z.union([z.string(), z.number()], { error: 'expected text' }).transform(value => String(value).trim());

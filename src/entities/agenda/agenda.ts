@@ -38,6 +38,11 @@ export interface AgendaState {
     isReadSlow: boolean;
     /** Why some reminder isn't set. */
     reminderProblem: string | null;
+    /** Null until first asked. */
+    canNotify: boolean | null;
+    /** Why the store won't answer, where going online wouldn't help. */
+    billingObstacle: string | null;
+    billingAnswerCount: number;
 }
 
 /** A break whose write reported failure or never answered, and so may yet turn up. */
@@ -97,6 +102,9 @@ export const initialState = (moment: Moment, saved: Saved): AgendaState => ({
     readError: null,
     isReadSlow: false,
     reminderProblem: null,
+    canNotify: null,
+    billingObstacle: null,
+    billingAnswerCount: 0,
 });
 
 export async function openAgenda(services: Services): Promise<Agenda> {

@@ -2,7 +2,7 @@ import { memoizeOne } from 'memoize-one';
 
 import { bookingReader } from '@entities/break/booking';
 import { canUse } from '@entities/entitlement/access';
-import { isProAt } from '@entities/entitlement/entitlement';
+import { selectIsPro } from '@entities/entitlement/entitlement';
 import { DEFAULT_BREAK_HOURS, threeDays, type ThreeDays } from '@entities/plan/day-frame';
 import { prepareEvents, type PreparedEvents, type RowRules } from '@entities/plan/events';
 import { planDays, type DayPlan } from '@entities/plan/plan';
@@ -28,7 +28,6 @@ export const selectFrames = (state: AgendaState): ThreeDays =>
     frames(state.now, state.timeZone, selectBreakHours(state));
 export const selectToday = (state: AgendaState): IsoDate => selectFrames(state)[0].date;
 export const selectFormatTime = (state: AgendaState): TimeFormatter => formatter(state.timeZone, state.uses24Hour);
-export const selectIsPro = (state: AgendaState): boolean => isProAt(state.saved.entitlement.cached, state.now);
 
 const bookings = memoizeOne(bookingReader);
 export const selectBookingReader = (state: AgendaState): RowRules['bookingOf'] =>

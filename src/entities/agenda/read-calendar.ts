@@ -4,6 +4,7 @@ import { keepIfEqual } from '@shared/lib/collections';
 import { TimeoutError } from '@shared/lib/deadline';
 import { messageOf, PlainError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
+import { watchFor } from '@shared/lib/store';
 import { quote } from '@shared/lib/text';
 import type { Span } from '@shared/lib/time/minutes';
 
@@ -135,7 +136,7 @@ export async function readCalendar(agenda: Agenda, recheck: Recheck): Promise<vo
         logFailure('Reading the calendar')(error);
         const readError = describeFailure(error, store.get());
         store.set({ readError });
-        throw new PlainError(readError, { cause: error });
+        throw new PlainError(readError, { cause: error, until: watchFor(store, state => state.readError === null) });
     }
-    throw new PlainError('Calendar access is off.');
+    throw new PlainError('Calendar access is off.', { until: watchFor(store, state => state.access === 'granted') });
 }

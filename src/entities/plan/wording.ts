@@ -1,5 +1,5 @@
 import { breakName } from '@entities/break/kinds';
-import { capitalize, countOf } from '@shared/lib/text';
+import { capitalize, countOf, listOf } from '@shared/lib/text';
 import { dayName, formatDuration, type TimeFormatter } from '@shared/lib/time/format';
 import type { IsoDate, Span } from '@shared/lib/time/minutes';
 
@@ -72,9 +72,6 @@ export const describeSkipped = (count: number): string => `Skipped ${countOf(cou
 export function describeHighDays(days: readonly DayPlan[], today: IsoDate): string | null {
     const names = days.filter(day => day.load.level === 'high').map(day => dayName(day.frame.date, today));
     if (names.length === 0) return null;
-    const list = names
-        .join(', ')
-        .replace(/, (?=\w+$)/, ' and ')
-        .replace(' Tomorrow', ' tomorrow');
+    const list = listOf(names).replace(' Tomorrow', ' tomorrow');
     return `${list} ${names.length > 1 ? 'have' : 'has'}`;
 }

@@ -1,9 +1,11 @@
 import { useAgenda } from '@entities/agenda/agenda-context';
+import { selectSuggestions } from '@entities/agenda/plan-selectors';
 import { useShowEdit } from '@entities/agenda/useShowEdit';
 import type { Suggestion } from '@entities/plan/types';
 import { useChangesToast } from '@features/book-break/useChangesToast';
 import { WRITE_FAILED } from '@features/book-break/write-break';
 import { useGate } from '@features/subscribe/gate';
+import { watchFor } from '@shared/lib/store';
 import { countOf } from '@shared/lib/text';
 import { useAttempt, useOneAtATime } from '@shared/ui/useAction';
 
@@ -26,7 +28,15 @@ export function useSuggestionActions(): SuggestionActions {
 
     async function write(items: Suggestion[]): Promise<void> {
         const outcome = await acceptSuggestions(agenda, items);
-        showChanges(outcome.done, describeProblems(outcome, agenda.store.get()));
+        const nonePending = watchFor(
+            agenda.store,
+            state => !selectSuggestions(state).some(({ id }) => outcome.failed.some(item => item.id === id))
+        );
+        showChanges(
+            outcome.done,
+            describeProblems(outcome, agenda.store.get()),
+            outcome.failed.length > 0 ? nonePending : undefined
+        );
     }
 
     return {

@@ -22,7 +22,7 @@ export function AddSheet({ request, onClose }: { request: AddRequest; onClose():
     const knowsFreeSlots = useAgendaState(selectKnowsFreeSlots);
     const { moving } = request;
     const verb = moving ? 'Move' : 'Add';
-    const problem = obstacle ?? form.errors.write;
+    const problem = obstacle ?? form.failure;
     const warning = form.clash ?? (knowsFreeSlots ? null : UNCHECKED);
     const footer = (
         <>

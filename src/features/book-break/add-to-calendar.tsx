@@ -29,14 +29,14 @@ export function useAddToCalendar(): (request: AddRequest) => void {
 
 export function AddBreakButton(): ReactNode {
     const add = useAddToCalendar();
-    // Without a plan, the screen's own card says what to do, and this would cover it.
+    // Without a plan, the screen's own card says what to do first.
     if (!useAgendaState(selectHasPlan)) return null;
     return (
         <IconButton
             icon="Plus"
             label="Add a break"
             variant="primary"
-            size={56}
+
             onPress={() => add({ type: 'breathing_reset' })}
         />
     );

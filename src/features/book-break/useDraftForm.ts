@@ -1,15 +1,20 @@
 import { useState } from 'react';
 
-import type { Agenda } from '@entities/agenda/agenda';
+import type { Agenda, AgendaState } from '@entities/agenda/agenda';
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
 import { selectWriteCalendar } from '@entities/agenda/calendar-selectors';
+import { selectFrames } from '@entities/agenda/plan-selectors';
 import { BREAKS, type BreakType } from '@entities/break/kinds';
 import { earliestStart } from '@entities/plan/spans';
 import type { PlanEvent } from '@entities/plan/types';
 import { findSession } from '@entities/training/sessions';
-import { messageOf } from '@shared/lib/errors';
-import { lengthOf, type Span } from '@shared/lib/time/minutes';
+import { logFailure } from '@shared/lib/log';
+import { lengthOf, utcMidnight, type Minute, type Span } from '@shared/lib/time/minutes';
+import { fromWallClock, minuteOfDay } from '@shared/lib/time/zone';
+import { errorToast } from '@shared/ui/toast';
 import { useOneAtATime } from '@shared/ui/useAction';
+import { useInlineMessage } from '@shared/ui/useInlineMessage';
+import { useIsMounted } from '@shared/ui/useIsMounted';
 
 import { stateOfBreak } from './break-change';
 import { describeClash, nextFreeStart, saveDraft, type Draft, type DraftErrors } from './draft';
@@ -28,7 +33,9 @@ export interface AddRequest {
 
 export interface DraftForm {
     draft: Draft;
-    errors: DraftErrors & { write?: string };
+    errors: DraftErrors;
+    /** Why the last save failed. */
+    failure: string | undefined;
     /** What the chosen time overlaps, as a sentence. */
     clash: string | null;
     busy: boolean;
@@ -55,35 +62,56 @@ function firstEntries({ store, services }: Agenda, { type, sessionId, slot, movi
     };
 }
 
+/** Once midnight has passed, a start that was "today" keeps its time on the new today. */
+function withinThreeDays(start: Minute, state: AgendaState): Minute {
+    const [today] = selectFrames(state);
+    return start >= today.start
+        ? start
+        : fromWallClock(utcMidnight(today.date) + minuteOfDay(start, state.timeZone), state.timeZone);
+}
+
 export function useDraftForm(request: AddRequest, onSaved: () => void): DraftForm {
     const agenda = useAgenda();
+    const [failure, say] = useInlineMessage();
+    const isOpen = useIsMounted();
     const showChanges = useChangesToast();
     const [entries, setEntries] = useState(() => firstEntries(agenda, request));
-    const [errors, setErrors] = useState<DraftForm['errors']>({});
+    const [errors, setErrors] = useState<DraftErrors>({});
     const [busy, run] = useOneAtATime();
     const room = request.slot ? lengthOf(request.slot) : Infinity;
-    const draft = { minutes: Math.min(usualMinutes(entries), room), ...entries };
+    const start = useAgendaState(state => withinThreeDays(entries.start, state));
+    const draft = { minutes: Math.min(usualMinutes(entries), room), ...entries, start };
     const clash = useAgendaState(state => describeClash(draft, state));
 
+    function clearErrors(): void {
+        setErrors({});
+        say(null);
+    }
+
     async function save(): Promise<void> {
+        clearErrors();
         try {
             const result = await saveDraft(agenda, draft, clash);
-            if ('errors' in result) return setErrors(result.errors);
-            onSaved();
-            showChanges(result.changes);
+            if ('changes' in result) {
+                if (isOpen()) onSaved();
+                showChanges(result.changes);
+            } else if (isOpen()) setErrors(result.errors);
+            else say({ message: `The break wasn’t saved. ${Object.values(result.errors).join(' ')}`, isError: true });
         } catch (error) {
-            setErrors({ write: messageOf(error, request.moving ? CHANGE_FAILED : WRITE_FAILED) });
+            logFailure('Saving a break')(error);
+            say(errorToast(error, request.moving ? CHANGE_FAILED : WRITE_FAILED));
         }
     }
 
     return {
         draft,
         errors,
+        failure: failure?.message,
         clash,
         busy,
         change(fields) {
             setEntries(old => ({ ...old, ...fields }));
-            setErrors({});
+            clearErrors();
         },
         save: () => run(save),
     };

@@ -13,6 +13,7 @@ import { useChangesToast } from '@features/book-break/useChangesToast';
 import { CHANGE_FAILED, describeWriteFailure, type WriteOutcome } from '@features/book-break/write-break';
 import { useGate } from '@features/subscribe/gate';
 import type { Minute } from '@shared/lib/time/minutes';
+import { useShowToast } from '@shared/ui/toast';
 import { useAttempt } from '@shared/ui/useAction';
 
 import { moveToFreeSlot, removeBreaks, removeStaleBreaks } from './change-break';
@@ -24,7 +25,7 @@ interface BreakActions {
     /** Opens the Add to Calendar sheet, filled in. */
     pickTime(event: PlanEvent): void;
     moveTo(event: PlanEvent, start: Minute): void;
-    remove(event: PlanEvent): Promise<void>;
+    remove(event: PlanEvent): void;
     removeStale(events: PlanEvent[]): void;
     keep(event: PlanEvent): void;
 }
@@ -36,6 +37,7 @@ export function useBreakActions(): BreakActions {
     const openSheet = useAddToCalendar();
     const attempt = useAttempt();
     const showChanges = useChangesToast();
+    const show = useShowToast();
     const showEdit = useShowEdit();
     const [busy, setBusy] = useState<BreakActions['busy']>(null);
 
@@ -60,7 +62,10 @@ export function useBreakActions(): BreakActions {
         pickTime: event => openSheet({ type: event.booking!.type, moving: event }),
         moveTo: (event, start) =>
             gate({ kind: 'add-to-calendar' }, () => void write('move', () => moveToFreeSlot(agenda, event, start))),
-        remove: event => write('remove', () => removeBreaks(agenda, [event])),
+        remove(event) {
+            show({ message: 'Removing…', isProgress: true });
+            void write('remove', () => removeBreaks(agenda, [event]));
+        },
         removeStale: events => void write('remove', () => removeStaleBreaks(agenda, events)),
         keep: ({ booking }) =>
             showEdit(

@@ -12,6 +12,7 @@ import { put, type Change } from '@entities/agenda/saved';
 import { candidatesFor, labelOf, resolveRefs, type CalendarRef } from '@entities/calendar/calendar-ref';
 import type { CategoryChoice } from '@entities/plan/types';
 import type { CalendarAccess, CalendarSource } from '@shared/lib/calendar/calendar';
+import { logFailure } from '@shared/lib/log';
 
 export async function askForAccess(agenda: Agenda): Promise<CalendarAccess> {
     const access = await agenda.services.calendar.requestAccess();
@@ -62,6 +63,21 @@ export async function preselectCalendars(agenda: Agenda): Promise<void> {
         own.length > 0 ? own : selectCalendars(state).filter(({ problem }) => problem === null),
         true
     );
+}
+
+/** Preselects calendars when access comes only after onboarding. Returns a function that stops watching. */
+export function watchFirstAccess(agenda: Agenda): () => void {
+    let seen = agenda.store.get().calendars;
+    return agenda.store.subscribe(() => {
+        const {
+            calendars,
+            saved: { settings },
+        } = agenda.store.get();
+        if (calendars === seen) return;
+        seen = calendars;
+        if (calendars?.length && settings.onboardingDone && !settings.selectedCalendars)
+            preselectCalendars(agenda).catch(logFailure('Preselecting calendars'));
+    });
 }
 
 export async function chooseWriteCalendar(agenda: Agenda, { id }: CalendarSource): Promise<void> {

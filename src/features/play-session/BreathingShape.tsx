@@ -22,7 +22,7 @@ interface Props {
 
 /** With reduced motion the shape keeps still, and the count and the haptics carry the rhythm. */
 export function BreathingShape({ position, startScale, paused }: Props): ReactNode {
-    const { paper, canvas, stone } = usePalette();
+    const { paper, stone, secondary } = usePalette();
     const still = useReducedMotion();
     const scale = useSharedValue(still ? 0.8 : startScale);
     const animate = useEffectEvent(() =>
@@ -41,10 +41,11 @@ export function BreathingShape({ position, startScale, paused }: Props): ReactNo
     return (
         <View aria-hidden style={[styles.ring, layout.centered, { backgroundColor: paper }]}>
             <Animated.View
+                testID="breathing-shape"
                 style={[
                     StyleSheet.absoluteFill,
                     styles.shape,
-                    { backgroundColor: canvas, borderColor: stone },
+                    { backgroundColor: stone, borderColor: secondary },
                     breathing,
                 ]}
             />
@@ -55,5 +56,5 @@ export function BreathingShape({ position, startScale, paused }: Props): ReactNo
 
 const styles = StyleSheet.create({
     ring: { width: '80%', maxWidth: 300, aspectRatio: 1, borderRadius: RADIUS.pill },
-    shape: { borderRadius: RADIUS.pill, borderWidth: 1 },
+    shape: { borderRadius: RADIUS.pill, borderWidth: 2 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,9 +9,10 @@ import { useAttempt } from '@shared/ui/useAction';
 
 import { createPlayer, type Player, type PlayerState } from './player';
 
-/** Plays from mount. Leaving the screen by any route ends the session and records it. */
+/** Plays from mount, and pauses when covered. Leaving the screen by any route ends the session and records it. */
 export function usePlayback(session: TrainingSession): [PlayerState, Player] {
     const agenda = useAgenda();
+    const navigation = useNavigation();
     const attempt = useAttempt();
     const [player] = useState(() =>
         createPlayer(
@@ -27,5 +29,6 @@ export function usePlayback(session: TrainingSession): [PlayerState, Player] {
             player.pause();
         };
     }, [player]);
+    useEffect(() => navigation.addListener('blur', player.pause), [navigation, player]);
     return [useSyncExternalStore(player.state.subscribe, player.state.get), player];
 }

@@ -1,9 +1,10 @@
-import { tick, type Agenda, type AgendaState } from '@entities/agenda/agenda';
+import { tick, type Agenda } from '@entities/agenda/agenda';
 import { put } from '@entities/agenda/saved';
 import { TimeoutError } from '@shared/lib/deadline';
 import { PlainError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import type { Reminder } from '@shared/lib/notifier/notifier';
+import { watchFor } from '@shared/lib/store';
 import { countOf } from '@shared/lib/text';
 
 import { isForUnseenBreak, selectWantedReminders } from './wanted-reminders';
@@ -32,9 +33,10 @@ async function countFailures(reminders: Reminder[], call: (reminder: Reminder) =
 }
 
 /** Resolves to what the user should be told, if anything. */
-async function matchReminders(agenda: Agenda): Promise<string | null> {
+async function matchReminders(agenda: Agenda, renewAll: boolean): Promise<string | null> {
     const { notifier } = agenda.services;
     const isAllowed = await notifier.hasPermission();
+    agenda.store.set({ canNotify: isAllowed });
     const scheduled = await notifier.scheduled();
     const now = tick(agenda);
     const state = agenda.store.get();
@@ -46,7 +48,7 @@ async function matchReminders(agenda: Agenda): Promise<string | null> {
     const notCancelled = await countFailures(unwanted, ({ id }) => notifier.cancel(id));
     if (!isAllowed) return coming.length > 0 ? `You won’t be reminded of your breaks. ${NOTIFICATIONS_OFF}` : null;
     const notSet = await countFailures(
-        coming.filter(reminder => !isAmong(scheduled, reminder)),
+        coming.filter(reminder => renewAll || !isAmong(scheduled, reminder)),
         notifier.schedule
     );
     if (notSet > 0) return `${countOf(notSet, 'reminder')} couldn’t be set.`;
@@ -54,9 +56,9 @@ async function matchReminders(agenda: Agenda): Promise<string | null> {
 }
 
 /** Makes the scheduled reminders match the breaks. It never rejects: a failure goes into the state. */
-export function syncReminders(agenda: Agenda): Promise<void> {
+export function syncReminders(agenda: Agenda, { renewAll = false } = {}): Promise<void> {
     return agenda.reminderTurn(async () => {
-        const reminderProblem = await matchReminders(agenda).catch((error: unknown) => {
+        const reminderProblem = await matchReminders(agenda, renewAll).catch((error: unknown) => {
             logFailure('Checking reminders')(error);
             return agenda.store.get().saved.settings.remindersOn ? 'Your reminders couldn’t be checked.' : null;
         });
@@ -78,7 +80,10 @@ export function watchReminders(agenda: Agenda): () => void {
 }
 
 export async function switchReminders(agenda: Agenda, remindersOn: boolean): Promise<void> {
-    if (remindersOn && !(await agenda.services.notifier.requestPermission())) throw new PlainError(NOTIFICATIONS_OFF);
+    if (remindersOn && !(await agenda.services.notifier.requestPermission())) {
+        agenda.store.set({ canNotify: false });
+        throw new PlainError(NOTIFICATIONS_OFF, { until: watchFor(agenda.store, state => state.canNotify === true) });
+    }
     await agenda.save(put('settings', { remindersOn }));
     await syncReminders(agenda);
 }

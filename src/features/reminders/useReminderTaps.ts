@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAgenda } from '@entities/agenda/agenda-context';
 import { findSession } from '@entities/training/sessions';
 import { useOpenSession } from '@features/play-session/useOpenSession';
+import { closeSheets } from '@shared/ui/sheet';
 
 /** A tapped reminder opens its session. A plain break has none, and opens Today. */
 export function useReminderTaps(): void {
@@ -11,6 +12,7 @@ export function useReminderTaps(): void {
     const navigation = useNavigation();
     const openSession = useOpenSession();
     const onTap = useEffectEvent((sessionId: string | null) => {
+        closeSheets();
         const session = findSession(sessionId);
         if (session) openSession(session);
         else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });

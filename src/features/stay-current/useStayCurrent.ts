@@ -4,8 +4,9 @@ import { AppState } from 'react-native';
 import { tick, type Agenda } from '@entities/agenda/agenda';
 import { selectToday } from '@entities/agenda/plan-selectors';
 import { refresh, refreshChanges } from '@entities/agenda/refresh';
+import { watchFirstAccess } from '@features/choose-calendars/choose-calendars';
 import { syncReminders, watchReminders } from '@features/reminders/reminders';
-import { checkEntitlement, markClock } from '@features/subscribe/subscription';
+import { checkEntitlement, markClock, watchLatePurchases } from '@features/subscribe/subscription';
 import { pauseDeadlines } from '@shared/lib/deadline';
 import { MINUTE_MS } from '@shared/lib/time/minutes';
 
@@ -33,14 +34,16 @@ function stayCurrent(agenda: Agenda): () => void {
 
     function onForeground(): void {
         tick(agenda);
-        void refresh(agenda).then(() => syncReminders(agenda));
+        // The app can't ask whether exact alarms were switched on meanwhile, and only new reminders would use them.
+        const renewAll = services.notifier.openExactAlarmSwitch !== undefined;
+        void refresh(agenda).then(() => syncReminders(agenda, { renewAll }));
         void markClock(agenda);
         void checkEntitlement(agenda);
         waitForNextMinute();
     }
 
     onForeground();
-    const stopReminders = watchReminders(agenda);
+    const stops = [watchReminders, watchLatePurchases, watchFirstAccess].map(watch => watch(agenda));
     const appState = AppState.addEventListener('change', status => {
         pauseDeadlines(status === 'background');
         if (status === 'active') onForeground();
@@ -48,7 +51,7 @@ function stayCurrent(agenda: Agenda): () => void {
     });
     return () => {
         clearTimeout(timer);
-        stopReminders();
+        stops.forEach(stop => stop());
         appState.remove();
     };
 }

@@ -3,12 +3,14 @@ import { createContext, useCallback, useContext, useState, type ReactNode } from
 
 import { tick } from '@entities/agenda/agenda';
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { selectIsPro } from '@entities/agenda/plan-selectors';
+import { selectIsPro, selectIsUnconfirmed } from '@entities/entitlement/entitlement';
 import { canUse, type Feature } from '@entities/entitlement/access';
 import { createStore, type Store } from '@shared/lib/store';
 import { Button } from '@shared/ui/button';
 import { MessageCard } from '@shared/ui/message-card';
 import { Page } from '@shared/ui/screen';
+
+import { UnconfirmedCard } from './UnconfirmedCard';
 
 type Detour = Store<{ resume: (() => void) | null }>;
 
@@ -49,12 +51,17 @@ export const useCanUse = (feature: Feature): boolean => useAgendaState(state => 
 /** Covers a screen that is already open when Pro lapses. */
 export function Gated({ feature, children }: { feature: Feature; children: ReactNode }): ReactNode {
     const gate = useGate();
+    const isUnconfirmed = useAgendaState(selectIsUnconfirmed);
     if (useCanUse(feature)) return children;
     return (
         <Page>
-            <MessageCard icon="Lock" title="This is part of Pro">
-                <Button label="See Pro" onPress={() => gate(feature)} />
-            </MessageCard>
+            {isUnconfirmed ? (
+                <UnconfirmedCard />
+            ) : (
+                <MessageCard icon="Lock" title="This is part of Pro">
+                    <Button label="See Pro" onPress={() => gate(feature)} />
+                </MessageCard>
+            )}
         </Page>
     );
 }

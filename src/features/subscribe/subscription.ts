@@ -1,27 +1,46 @@
 import { tick, type Agenda } from '@entities/agenda/agenda';
 import { put } from '@entities/agenda/saved';
-import type { Entitlement, PurchaseOutcome } from '@shared/lib/billing/billing';
-import { PlainError } from '@shared/lib/errors';
+import { selectIsPro } from '@entities/entitlement/entitlement';
+import { PurchasesRestrictedError, type Entitlement, type PurchaseOutcome } from '@shared/lib/billing/billing';
+import { messageOf, PlainError } from '@shared/lib/errors';
+import { logFailure } from '@shared/lib/log';
+import { watchFor, type Watch } from '@shared/lib/store';
 
-/** How stale the stored high-water mark of the clock may get, in minutes. */
-const CLOCK_MARK_INTERVAL = 10;
+/** How far the stored latest time may fall behind the clock, in minutes. */
+const LATEST_TIME_LAG = 10;
+
+const PURCHASE_FAILED =
+    'The store couldn’t complete the purchase. Check your connection and payment method, then try again.';
+const NOT_SAVED =
+    'Your purchase went through, but couldn’t be saved on this phone. Free some storage, then tap Restore.';
 
 function remember(agenda: Agenda, entitlement: Entitlement): Promise<void> {
     const now = tick(agenda);
+    agenda.store.set({ billingObstacle: null, billingAnswerCount: agenda.store.get().billingAnswerCount + 1 });
     return agenda.save(put('entitlement', { cached: { ...entitlement, checkedAt: now, seenAt: now } }));
 }
 
 const failWith =
-    (message: string) =>
+    (message: string, until: Watch) =>
     (cause: unknown): never => {
-        throw new PlainError(message, { cause });
+        throw new PlainError(messageOf(cause, message), { cause, until });
     };
 
 /** If the store can't be reached, the last answer stands and keeps ageing. */
-export const checkEntitlement = (agenda: Agenda): Promise<void> =>
-    agenda
-        .storeTurn(async () => remember(agenda, await agenda.services.billing.getEntitlement()))
-        .catch(() => undefined);
+export async function checkEntitlement(agenda: Agenda): Promise<void> {
+    try {
+        await agenda.storeTurn(async () => remember(agenda, await agenda.services.billing.getEntitlement()));
+    } catch (error) {
+        logFailure('Checking the subscription')(error);
+        agenda.store.set({ billingObstacle: error instanceof PurchasesRestrictedError ? error.message : null });
+    }
+}
+
+/** Unlocks Pro when a pending purchase goes through. Returns a function that stops watching. */
+export const watchLatePurchases = (agenda: Agenda): (() => void) =>
+    agenda.services.billing.onLatePurchase(
+        entitlement => void agenda.storeTurn(() => remember(agenda, entitlement)).catch(logFailure('Saving a purchase'))
+    );
 
 /** Records how far the clock has got, so that setting it back is noticed. */
 export async function markClock(agenda: Agenda): Promise<void> {
@@ -29,7 +48,7 @@ export async function markClock(agenda: Agenda): Promise<void> {
         now,
         saved: { entitlement },
     } = agenda.store.get();
-    if (!entitlement.cached?.isPro || now < entitlement.cached.seenAt + CLOCK_MARK_INTERVAL) return;
+    if (!entitlement.cached?.isPro || now < entitlement.cached.seenAt + LATEST_TIME_LAG) return;
     await agenda
         .save(saved => {
             const { cached } = saved.entitlement;
@@ -37,35 +56,35 @@ export async function markClock(agenda: Agenda): Promise<void> {
                 ? put('entitlement', { cached: { ...cached, seenAt: Math.max(now, cached.seenAt) } })(saved)
                 : saved;
         })
-        .catch(() => undefined);
+        .catch(logFailure('Saving the time'));
 }
 
 export function subscribe(agenda: Agenda, offerId: string): Promise<PurchaseOutcome['status']> {
     return agenda.storeTurn(async () => {
         const outcome = await agenda.services.billing
             .purchase(offerId)
-            .catch(
-                failWith(
-                    'The store couldn’t complete the purchase. Check your connection and payment method, then try again.'
-                )
-            );
+            .catch(failWith(PURCHASE_FAILED, watchFor(agenda.store, selectIsPro)));
         if (outcome.status === 'purchased')
-            await remember(agenda, outcome.entitlement).catch(
-                failWith(
-                    'Your purchase went through, but couldn’t be saved on this phone. Free some storage, then tap Restore.'
-                )
+            await remember(agenda, outcome.entitlement).catch((cause: unknown) =>
+                Promise.reject(new PlainError(NOT_SAVED, { cause }))
             );
         return outcome.status;
     });
 }
 
-/** Rejects, with a message for the user, unless Pro was found. */
-export function restorePurchases(agenda: Agenda): Promise<void> {
+/** Rejects, with a message for the user, if Pro wasn't found. */
+export function restorePurchases(agenda: Agenda): Promise<'restored' | 'cancelled'> {
     return agenda.storeTurn(async () => {
+        const { billingAnswerCount } = agenda.store.get();
+        const billingAnswers = watchFor(agenda.store, state => state.billingAnswerCount > billingAnswerCount);
         const entitlement = await agenda.services.billing
             .restore()
-            .catch(failWith('The store couldn’t be reached. Check your connection and try again.'));
+            .catch(failWith('The store couldn’t be reached. Check your connection and try again.', billingAnswers));
+        if (!entitlement) return 'cancelled';
         await remember(agenda, entitlement);
-        if (!entitlement.isPro) throw new PlainError('No subscription was found for this store account.');
+        if (entitlement.isPro) return 'restored';
+        throw new PlainError('No subscription was found for this store account.', {
+            until: watchFor(agenda.store, selectIsPro),
+        });
     });
 }

@@ -1,5 +1,15 @@
+import type { Watch } from './store';
+
 /** An error whose message is written for the user. */
-export class PlainError extends Error {}
+export class PlainError extends Error {
+    /** Reports when the message has stopped being true. */
+    readonly until: Watch | undefined;
+
+    constructor(message: string, { until, ...options }: ErrorOptions & { until?: Watch } = {}) {
+        super(message, options);
+        this.until = until;
+    }
+}
 
 export const messageOf = (error: unknown, otherwise = 'That didn’t work. Try again.'): string =>
     error instanceof PlainError ? error.message : otherwise;

@@ -14,4 +14,7 @@ export interface Services {
     newId(): string;
     openSystemSettings(): Promise<void>;
     openStoreSubscriptions(): Promise<void>;
+    openTerms(): Promise<void>;
+    /** Only where the app config gives its address. */
+    openPrivacyPolicy?(): Promise<void>;
 }

@@ -19,3 +19,11 @@ export function createStore<State extends object>(initial: State): Store<State> 
         },
     };
 }
+
+/** Calls its listener when something has come about, and returns a function that stops watching. */
+export type Watch = (listener: () => void) => () => void;
+
+export const watchFor =
+    <State>(store: Store<State>, condition: (state: State) => boolean): Watch =>
+    listener =>
+        store.subscribe(() => condition(store.get()) && listener());

@@ -10,3 +10,6 @@ export function shorten(text: string, limit: number): string {
 
 /** Quotes the user's text inside a sentence of ours. The isolate marks stop right-to-left text reordering it. */
 export const quote = (text: string): string => `“\u2068${shorten(text, 40)}\u2069”`;
+
+/** "a, b and c" */
+export const listOf = (words: readonly string[]): string => words.join(', ').replace(/, (?=\w+$)/, ' and ');

@@ -69,6 +69,7 @@ export function Button({
 interface IconButtonProps extends Common {
     icon: IconName;
     size?: number;
+    repeatable?: boolean;
 }
 
 export function IconButton({

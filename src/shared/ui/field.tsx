@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './button';
 import { layout } from './layout';
 import { SectionLabel } from './list';
-import { Text } from './text';
+import { LiveText } from './live-text';
+import { ScrollSheetContext } from './sheet';
 import { RADIUS, usePalette } from './theme';
 
 interface FieldProps {
@@ -14,14 +15,16 @@ interface FieldProps {
 }
 
 export function Field({ label, error, children }: FieldProps): ReactNode {
+    const scrollTo = useContext(ScrollSheetContext);
     return (
-        <View style={layout.stack}>
+        // An error makes the field taller, and it is then brought into view.
+        <View style={layout.stack} onLayout={({ nativeEvent }) => error && scrollTo?.(nativeEvent.layout.y)}>
             <SectionLabel>{label}</SectionLabel>
             {children}
             {error && (
-                <Text variant="caption" tone="error" role="alert" aria-live="polite">
+                <LiveText variant="caption" tone="error" role="alert">
                     {error}
-                </Text>
+                </LiveText>
             )}
         </View>
     );
@@ -39,11 +42,11 @@ interface StepperProps {
 export function Stepper({ value, downLabel, upLabel, onDown, onUp }: StepperProps): ReactNode {
     return (
         <View style={[styles.stepper, { backgroundColor: usePalette().paper }]}>
-            <IconButton icon="Minus" label={downLabel} disabled={!onDown} onPress={() => onDown?.()} />
-            <Text variant="strong" center aria-live="polite">
+            <IconButton repeatable icon="Minus" label={downLabel} disabled={!onDown} onPress={() => onDown?.()} />
+            <LiveText variant="strong" center>
                 {value}
-            </Text>
-            <IconButton icon="Plus" label={upLabel} disabled={!onUp} onPress={() => onUp?.()} />
+            </LiveText>
+            <IconButton repeatable icon="Plus" label={upLabel} disabled={!onUp} onPress={() => onUp?.()} />
         </View>
     );
 }

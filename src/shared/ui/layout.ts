@@ -16,6 +16,6 @@ export const layout = StyleSheet.create({
     },
     stack: { gap: SPACE.sm },
     centered: { alignItems: 'center', justifyContent: 'center' },
-    // The bottom padding keeps the last row clear of the floating button, a toast and the home bar.
+    // The bottom padding keeps the last row clear of a toast and the home bar.
     page: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: 104, gap: SPACE.lg },
 });

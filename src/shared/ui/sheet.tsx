@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { Modal, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear } from './appear';
@@ -8,6 +8,14 @@ import { layout } from './layout';
 import { Page } from './screen';
 import { Text } from './text';
 import { PHONE_WIDTH, RADIUS, SPACE, TOUCH_TARGET, usePalette } from './theme';
+import { useTapGuard } from './useTapGuard';
+
+export const ScrollSheetContext = createContext<((y: number) => void) | null>(null);
+
+const closers = new Set<() => void>();
+
+/** A sheet lies above every screen, so it must go before a screen is opened from outside the app. */
+export const closeSheets = (): void => closers.forEach(close => close());
 
 interface SheetProps {
     title: string;
@@ -21,6 +29,12 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
+    const isMeant = useTapGuard();
+    const scroller = useRef<ScrollView>(null);
+    useEffect(() => {
+        closers.add(onClose);
+        return () => void closers.delete(onClose);
+    }, [onClose]);
     const surface = {
         backgroundColor: palette.background,
         borderColor: palette.canvas,
@@ -31,7 +45,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
             <View style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
                 <View
                     onStartShouldSetResponder={() => true}
-                    onResponderRelease={onClose}
+                    onResponderRelease={event => isMeant(event) && onClose()}
                     style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
                 />
                 <Appear rise={160} style={[styles.sheet, surface]}>
@@ -41,8 +55,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
                         </Text>
                         <IconButton icon="X" label="Close" onPress={onClose} />
                     </View>
-                    <Page style={styles.scroller} contentContainerStyle={styles.content}>
-                        {children}
+                    <Page ref={scroller} style={styles.scroller} contentContainerStyle={styles.content}>
+                        <ScrollSheetContext value={y => scroller.current?.scrollTo({ y })}>
+                            {children}
+                        </ScrollSheetContext>
                     </Page>
                     {footer && <View style={styles.footer}>{footer}</View>}
                 </Appear>

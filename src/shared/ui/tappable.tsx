@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { pulse } from '../lib/haptics';
 import { PRESS_SPRING, TOUCH_TARGET } from './theme';
+import { useTapGuard } from './useTapGuard';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 const TARGET = { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET };
@@ -13,6 +14,8 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
     haptic?: 'light' | 'medium';
     /** Takes no press, but isn't dimmed. */
     busy?: boolean;
+    /** Quick taps are each meant, as on a stepper. */
+    repeatable?: boolean;
     style?: StyleProp<ViewStyle>;
     children: ReactNode;
 }
@@ -27,7 +30,8 @@ const pressOnSpace = (press: () => void): object => ({
 });
 
 /** Anything that can be pressed: a thumb-sized target that springs and gives a haptic. */
-export function Tappable({ onPress, haptic = 'light', style, disabled, busy, ...props }: Props): ReactNode {
+export function Tappable({ onPress, haptic = 'light', style, disabled, busy, repeatable, ...props }: Props): ReactNode {
+    const isMeant = useTapGuard(repeatable);
     const scale = useSharedValue(1);
     const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
     const press = (): void => {
@@ -42,7 +46,7 @@ export function Tappable({ onPress, haptic = 'light', style, disabled, busy, ...
             aria-busy={busy}
             onPressIn={() => scale.set(withSpring(0.97, PRESS_SPRING))}
             onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
-            onPress={press}
+            onPress={event => isMeant(event) && press()}
             style={[TARGET, style, disabled && { opacity: 0.3 }, springStyle]}
             {...props}
         />

@@ -1,8 +1,9 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { messageOf } from '../lib/errors';
+import { messageOf, PlainError } from '../lib/errors';
 import { logFailure } from '../lib/log';
+import type { Watch } from '../lib/store';
 import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { layout } from './layout';
@@ -12,7 +13,9 @@ import { RADIUS, SPACE, usePalette } from './theme';
 
 export interface Toast {
     message: string;
+    /** Stays until it is closed or replaced, or `until` reports that its cause has gone. */
     isError?: boolean;
+    until?: Watch;
     /** Stays until the next toast replaces it. */
     isProgress?: boolean;
     /** A next step that is offered beside Undo. */
@@ -20,6 +23,12 @@ export interface Toast {
     /** Resolves to a sentence on what it did. It must be safe to call again after a failure. */
     undo?(): Promise<string>;
 }
+
+export const errorToast = (error: unknown, otherwise?: string): Toast => ({
+    message: messageOf(error, otherwise),
+    isError: true,
+    until: error instanceof PlainError ? error.until : undefined,
+});
 
 type ShowToast = (toast: Toast | null) => void;
 
@@ -33,9 +42,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     const [toast, setToast] = useState<Toast | null>(null);
     useEffect(() => {
         if (!toast) return undefined;
-        // iOS has no live regions.
-        if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-        if (toast.isError || toast.isProgress) return undefined;
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        if (toast.isError || toast.isProgress)
+            return toast.until?.(() => setToast(shown => (shown === toast ? null : shown)));
         const timer = setTimeout(() => setToast(null), SHORTEST_MS + toast.message.length * READING_MS_PER_CHARACTER);
         return () => clearTimeout(timer);
     }, [toast]);
@@ -66,7 +75,7 @@ async function runUndo(undo: () => Promise<string>, show: ShowToast): Promise<vo
     }
 }
 
-/** The focused screen draws the toast, which keeps it off that screen's buttons. An error stays until closed. */
+/** The focused screen draws the toast, which keeps it off that screen's buttons. */
 export function ToastSlot(): ReactNode {
     const toast = useContext(ToastContext);
     const show = useShowToast();
@@ -79,7 +88,9 @@ export function ToastSlot(): ReactNode {
         action?.onPress();
     };
     return (
+        // The key makes a new toast's buttons new, so that they ignore the second half of a double tap.
         <View
+            key={message}
             style={[
                 styles.toast,
                 { backgroundColor: palette.background, borderColor: isError ? palette.error : palette.stone },

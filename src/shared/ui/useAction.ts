@@ -1,8 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { messageOf } from '../lib/errors';
 import { logFailure } from '../lib/log';
-import { useShowToast } from './toast';
+import { errorToast, useShowToast } from './toast';
 
 export type Attempt = (work: Promise<unknown>, failure?: string) => Promise<void>;
 
@@ -15,7 +14,7 @@ export function useAttempt(): Attempt {
                 await work;
             } catch (error) {
                 logFailure('An action')(error);
-                show({ message: messageOf(error, failure), isError: true });
+                show(errorToast(error, failure));
             }
         },
         [show]

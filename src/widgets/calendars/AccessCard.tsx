@@ -18,7 +18,7 @@ export function AccessCard(): ReactNode {
             message="Allow full calendar access to see your load. The library works without it."
         >
             {neverAsked ? (
-                <Button label="Allow Access" onPress={() => void attempt(askForAccess(agenda))} />
+                <Button label="Continue" onPress={() => void attempt(askForAccess(agenda))} />
             ) : (
                 <Button label="Open Settings" onPress={() => void attempt(agenda.services.openSystemSettings())} />
             )}

@@ -22,7 +22,7 @@ function whyLocked(event: PlanEvent): string | null {
 
 /** Start, Move and Remove for one of the app's own breaks. */
 export function BreakOptions({ event, onDone }: { event: PlanEvent; onDone(): void }): ReactNode {
-    const { busy, start, pickTime, remove, keep } = useBreakActions();
+    const { start, pickTime, remove, keep } = useBreakActions();
     const stale = useAgendaState(state =>
         selectDays(state)
             .flatMap(day => day.stale)
@@ -42,13 +42,11 @@ export function BreakOptions({ event, onDone }: { event: PlanEvent; onDone(): vo
                 <Button
                     icon="Play"
                     label={`Start ${session.name}`}
-                    disabled={busy !== null}
+
                     onPress={finish(() => start(session))}
                 />
             )}
-            {stale?.why === 'outdated' && (
-                <Button variant="outline" label="Keep" disabled={busy !== null} onPress={finish(() => keep(event))} />
-            )}
+            {stale?.why === 'outdated' && <Button variant="outline" label="Keep" onPress={finish(() => keep(event))} />}
             {locked ? (
                 <Text variant="caption" tone="secondary" center>
                     {locked}
@@ -59,15 +57,15 @@ export function BreakOptions({ event, onDone }: { event: PlanEvent; onDone(): vo
                         variant="outline"
                         icon="ArrowRightLeft"
                         label="Move"
-                        disabled={busy !== null}
+
                         onPress={finish(() => pickTime(event))}
                     />
                     <Button
                         variant="outline"
                         icon="Trash2"
                         label="Remove"
-                        busy={busy !== null}
-                        onPress={() => void remove(event).then(onDone)}
+
+                        onPress={finish(() => remove(event))}
                     />
                 </>
             )}

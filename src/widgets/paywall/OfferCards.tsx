@@ -9,6 +9,8 @@ import { Tappable } from '@shared/ui/tappable';
 import { Text } from '@shared/ui/text';
 import { usePalette } from '@shared/ui/theme';
 
+const PLAN_NAMES: Record<string, string> = { week: 'Weekly', month: 'Monthly', year: 'Yearly' };
+
 export function OfferCards({
     offers,
     chosen,
@@ -41,6 +43,7 @@ export function OfferCards({
                     ]}
                 >
                     <TickMark on={offer === chosen} />
+                    <Text variant="label" center>{`Pro ${PLAN_NAMES[offer.period] ?? offer.period}`}</Text>
                     <Text variant="title" center>
                         {offer.price}
                     </Text>

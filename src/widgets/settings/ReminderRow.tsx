@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
 import { NOTIFICATIONS_OFF, switchReminders } from '@features/reminders/reminders';
@@ -9,22 +9,29 @@ export function ReminderRow(): ReactNode {
     const agenda = useAgenda();
     const attempt = useAttempt();
     const on = useAgendaState(state => state.saved.settings.remindersOn ?? false);
-    // A new reading follows every return to the app, which is when the permission may have changed.
-    const reading = useAgendaState(state => state.reading);
-    const problem = useAgendaState(state => state.reminderProblem);
-    const [permitted, setPermitted] = useState(true);
-    useEffect(
-        () => void agenda.services.notifier.hasPermission().then(setPermitted, () => undefined),
-        [agenda, on, reading]
+    const problem = useAgendaState(state =>
+        on && state.canNotify === false ? NOTIFICATIONS_OFF : state.reminderProblem
     );
+    const { openExactAlarmSwitch } = agenda.services.notifier;
     return (
-        <ListRow
-            icon="Bell"
-            kind="switch"
-            title="Reminder before sessions"
-            detail={on && !permitted ? NOTIFICATIONS_OFF : (problem ?? '5 minutes ahead')}
-            on={on}
-            onPress={() => void attempt(switchReminders(agenda, !on))}
-        />
+        <>
+            <ListRow
+                icon="Bell"
+                kind="switch"
+                title="Reminder before sessions"
+                detail={problem ?? '5 minutes ahead'}
+                on={on}
+                onPress={() => void attempt(switchReminders(agenda, !on))}
+            />
+            {on && openExactAlarmSwitch && (
+                <ListRow
+                    icon="ExternalLink"
+                    kind="action"
+                    title="On-Time Reminders"
+                    detail="They can come late unless “Alarms & reminders” is on for this app"
+                    onPress={() => void attempt(openExactAlarmSwitch(), 'That setting couldn’t be opened.')}
+                />
+            )}
+        </>
     );
 }

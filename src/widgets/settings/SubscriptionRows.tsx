@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 
 import type { AgendaState } from '@entities/agenda/agenda';
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { selectIsPro } from '@entities/agenda/plan-selectors';
+import { selectIsPro, selectIsUnconfirmed } from '@entities/entitlement/entitlement';
 import { restorePurchases } from '@features/subscribe/subscription';
+import { STORE_OUTCOMES, useOpenStore } from '@features/subscribe/usePaywall';
 import { formatFullDate } from '@shared/lib/time/format';
 import { toMinute } from '@shared/lib/time/minutes';
 import { localDate } from '@shared/lib/time/zone';
@@ -15,25 +16,33 @@ import { useAttempt, useOneAtATime } from '@shared/ui/useAction';
 function describeStatus(state: AgendaState): string {
     const { cached } = state.saved.entitlement;
     if (!cached?.isPro) return 'Today’s load and two sessions';
-    if (!selectIsPro(state)) return 'Go online so the store can confirm your subscription';
-    const end = cached.expiresAt && toMinute(cached.expiresAt);
-    return end && end > state.now ? `Current period ends ${formatFullDate(localDate(end, state.timeZone))}` : 'Active';
+    if (!selectIsPro(state)) return state.billingObstacle ?? 'Go online so the store can confirm your subscription';
+    if (!cached.expiresAt) return 'Active';
+    const end = toMinute(cached.expiresAt);
+    const date = formatFullDate(localDate(end, state.timeZone));
+    return end > state.now ? `Current period ends ${date}` : `Renewal unconfirmed. The last known period ended ${date}`;
 }
 
 export function SubscriptionRows(): ReactNode {
     const agenda = useAgenda();
     const navigation = useNavigation();
     const isPro = useAgendaState(selectIsPro);
+    const isUnconfirmed = useAgendaState(selectIsUnconfirmed);
+    const openStore = useOpenStore();
     const show = useShowToast();
     const attempt = useAttempt();
     const [busy, run] = useOneAtATime();
     const restore = (): Promise<void> =>
-        attempt(restorePurchases(agenda).then(() => show({ message: 'Pro is restored.' })));
+        attempt(
+            restorePurchases(agenda).then(
+                outcome => outcome === 'restored' && show({ message: STORE_OUTCOMES.restored })
+            )
+        );
     return (
         <ListGroup label="Subscription">
             <ListRow
                 icon="CreditCard"
-                title={isPro ? 'Pro' : 'Free plan'}
+                title={isPro ? 'Pro' : isUnconfirmed ? 'Pro, unconfirmed' : 'Free plan'}
                 detail={useAgendaState(describeStatus)}
                 onPress={isPro ? undefined : () => navigation.navigate('Paywall')}
             />
@@ -41,15 +50,10 @@ export function SubscriptionRows(): ReactNode {
                 icon="RotateCcw"
                 kind="action"
                 title="Restore Purchases"
-                disabled={busy}
+                detail={busy ? 'Waiting for the store…' : undefined}
                 onPress={() => run(restore)}
             />
-            <ListRow
-                icon="ExternalLink"
-                kind="action"
-                title="Manage in the Store"
-                onPress={() => void attempt(agenda.services.openStoreSubscriptions(), 'The store couldn’t be opened.')}
-            />
+            <ListRow icon="ExternalLink" kind="action" title="Manage in the Store" onPress={openStore} />
         </ListGroup>
     );
 }

@@ -26,18 +26,32 @@ async function open(page, scenario) {
     await page.getByRole('heading', { name: 'today.' }).waitFor();
 }
 
+const lastSpots = new WeakMap();
+
+/** The app takes a quick second tap on one spot for an accident, so this pauses first, as a person who means it would. */
+async function click(control, { isStepper = false } = {}) {
+    const page = control.page();
+    await control.hover();
+    const { x, y, width, height } = await control.boundingBox();
+    const [spot, last] = [{ x: x + width / 2, y: y + height / 2 }, lastSpots.get(page)];
+    if (!isStepper && Math.hypot(spot.x - last?.x, spot.y - last?.y) < 44) await page.waitForTimeout(650);
+    lastSpots.set(page, spot);
+    await control.click();
+}
+
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tap = (page, role, name) => page.getByRole(role, { name }).first().click();
+const tap = (page, role, name) => click(page.getByRole(role, { name }).first());
 const openTab = (page, name) => tap(page, 'tab', name);
 
 async function press(page, ...names) {
-    for (const name of names) await button(page, name).first().click();
+    for (const [index, name] of names.entries())
+        await click(button(page, name).first(), { isStepper: name === names[index - 1] && /earlier|later/.test(name) });
 }
 
 /** Opens the preview as a fresh install on the sample calendar, and goes through onboarding. */
 async function onboard(page) {
     await page.goto('./');
-    await press(page, 'Next', 'Next', 'Connect Calendar', 'Continue');
+    await press(page, 'Next', 'Next', 'Continue', 'Continue');
 }
 
 const setStandIn = (page, name, change) =>
@@ -78,6 +92,7 @@ module.exports = {
     button,
     calendarTitles,
     changeCalendar,
+    click,
     editEvents,
     event,
     expectStored,

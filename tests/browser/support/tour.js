@@ -1,6 +1,4 @@
-const { button, openTab, press, setStandIn } = require('./preview');
-
-const pressRole = (page, role, name) => page.getByRole(role, { name }).first().click();
+const { button, openTab, press, setStandIn, tap } = require('./preview');
 
 /** The timeline draws only the rows near the view, so it is scrolled as a person would scroll it. */
 async function scrollTo(page, target) {
@@ -23,14 +21,15 @@ async function tour(page, visit) {
     await press(page, 'Next');
     await reach('onboarding-breaks', 'Next');
     await press(page, 'Next');
-    await reach('onboarding-privacy', 'Connect Calendar');
-    await press(page, 'Connect Calendar');
+    await reach('onboarding-privacy', 'Continue');
+    await press(page, 'Continue');
     await reach('picker', 'Team holidays');
     await press(page, 'Continue');
     await reach('today-free', 'See it with Pro');
     await press(page, 'Tomorrow is part of Pro.');
     await reach('paywall', 'every year');
     await press(page, 'Subscribe');
+    await press(page, 'Close message');
     await reach('day', 'Why this score');
     await scrollTo(page, button(page, /^Lunch/));
     await reach('timeline', 'Lunch');
@@ -43,9 +42,9 @@ async function tour(page, visit) {
     await reach('today', '1 hidden');
 
     await openTab(page, 'Settings');
-    await pressRole(page, 'switch', 'Reminder before sessions');
+    await tap(page, 'switch', 'Reminder before sessions');
     await openTab(page, 'Suggestions');
-    await pressRole(page, 'checkbox', 'Breathing reset');
+    await tap(page, 'checkbox', 'Breathing reset');
     await reach('suggestions', 'Accept Selected');
     await press(page, 'Accept Selected', 'Close message');
     await openTab(page, 'Today');

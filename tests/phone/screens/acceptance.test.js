@@ -13,7 +13,7 @@ function addCalls(hours, day) {
 test('acceptance 1: denied access ends on the Library, and Today offers Settings', async () => {
     Object.assign(calendarApp, { access: 'undetermined', answer: 'denied' });
     await start();
-    await press('Next', 'Next', 'Connect Calendar');
+    await press('Next', 'Next', 'Continue');
     expect(text('Calendar access is off')).toBeOnTheScreen();
     await press('Continue to the Library');
     expect(text('library.')).toBeOnTheScreen();
@@ -26,7 +26,7 @@ test('acceptance 2: three calls score 45', async () => {
     calendarApp.access = 'undetermined';
     addCalls(3);
     await start();
-    await press('Next', 'Next', 'Connect Calendar', 'Continue');
+    await press('Next', 'Next', 'Continue', 'Continue');
     const card = within(button(/^Today: medium load, score 45 /));
     expect(card.getByText('45')).toBeOnTheScreen();
     expect(card.getByTestId('symbol-medium', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -126,7 +126,7 @@ test('acceptance 11: Restore Purchases unlocks Pro after a reinstall', async () 
     appStore.offline = true;
     await disk.reset();
     await restart();
-    await press('Next', 'Next', 'Connect Calendar', 'Continue');
+    await press('Next', 'Next', 'Continue', 'Continue');
     expect(button('Tomorrow is part of Pro.')).toBeOnTheScreen();
     appStore.offline = false;
     await openTab('Settings');

@@ -89,7 +89,7 @@ test('a free user can say what a calendar counts as', async () => {
 
 test('onboarding doesn’t ask what a calendar counts as', async () => {
     await start();
-    await press('Next', 'Next', 'Connect Calendar');
+    await press('Next', 'Next', 'Continue');
     expect(screen.getByRole('switch', { name: /^Work/ })).toBeChecked();
     expect(button(/^Counts as/)).toBeNull();
 });

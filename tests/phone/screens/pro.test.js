@@ -109,6 +109,6 @@ test('Reset Local Data asks first, and a subscriber is still Pro afterwards', as
     await openTab('Settings');
     await press('Reset Local Data', 'Cancel');
     expect(disk.records('settings')).toContain(true);
-    await press('Reset Local Data', 'Reset', 'Next', 'Next', 'Connect Calendar', 'Continue');
+    await press('Reset Local Data', 'Reset', 'Next', 'Next', 'Continue', 'Continue');
     expect(button(/^Tomorrow: high load/)).toBeOnTheScreen();
 });

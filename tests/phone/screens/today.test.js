@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 
 import { Root } from '@app/Root';
+import { INSIGHTS } from '@entities/insight/insights';
 
 import { install } from '../../support/agenda';
 import { bridge, calendarApp, disk, settings } from '../../support/device';
@@ -17,7 +18,7 @@ test('the app’s own root starts on the phone services', async () => {
 
 test('onboarding demands one calendar', async () => {
     await start();
-    await press('Next', 'Next', 'Connect Calendar');
+    await press('Next', 'Next', 'Continue');
     await tap('switch', /^Work/);
     expect(button('Continue')).toBeDisabled();
 });
@@ -120,4 +121,36 @@ test('data from a newer version can’t be erased by mistake', async () => {
     await start();
     expect(text(/Update the app to open it/)).toBeOnTheScreen();
     expect(button('Erase and Start Over')).toBeNull();
+});
+
+test.each([
+    ['the system’s settings', 'denied', () => ((calendarApp.access = 'granted'), setAppState('active'))],
+    ['the card on Today', 'undetermined', () => ((calendarApp.answer = 'granted'), press('Continue'))],
+])('access granted after onboarding, in %s, preselects the user’s own calendars', async (_, answer, grant) => {
+    Object.assign(calendarApp, { access: 'undetermined', answer });
+    calendarApp.add('Call', '09:00-12:00');
+    calendarApp.add('Call', '14:00-15:00', { calendarId: calendarApp.addCalendar('Team', { writable: false }).id });
+    await start();
+    await press('Next', 'Next', 'Continue', 'Continue to the Library');
+    await openTab('Today');
+    await grant();
+    await wait();
+    expect(button(/^Today: medium load, score 45 /)).toBeOnTheScreen();
+});
+
+test('a zone that has no name goes by the clock’s own offset', async () => {
+    settings.timeZone = 'GMT+08:00';
+    const offset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-480);
+    calendarApp.add('Call', '17:00-20:00');
+    await startPro();
+    expect(button(/^Tomorrow: medium load, score 45 /)).toBeOnTheScreen();
+    offset.mockRestore();
+});
+
+test('insight cards show their levels under “all” only', async () => {
+    await startPro();
+    await openTab('Insights');
+    expect(screen.queryAllByText(/^For .* days$/)).toEqual([]);
+    await tap('radio', 'all');
+    expect(screen.getAllByText(/^For .* days$/)).toHaveLength(INSIGHTS.length);
 });

@@ -1,6 +1,8 @@
 import { createPhoneServices } from '@app/services/phone-services';
 import { createStandInBilling } from '@shared/lib/billing/stand-in-billing';
+import { TimeoutError } from '@shared/lib/deadline';
 
+import { withTimePassing } from '../../support/agenda';
 import { appStore, IS_IOS } from '../../support/device';
 
 const DAY_MS = 86_400_000;
@@ -64,6 +66,16 @@ describe.each([
         expect((await billing.restore()).isPro).toBe(true);
     });
 
+    test('gives up on a call that never answers, but waits for the user', async () => {
+        const { billing, set } = create();
+        const [{ id }] = await billing.getPackages();
+        set({ hanging: true, delayMs: 60_000 });
+        for (const call of ['getPackages', 'getEntitlement'])
+            await expect(withTimePassing(billing[call]())).rejects.toThrow(TimeoutError);
+        set({ hanging: false, userTakesMs: 60_000 });
+        expect((await withTimePassing(billing.purchase(id))).status).toBe('purchased');
+    });
+
     test('rejects every call while offline, and recovers', async () => {
         const { billing, set } = create();
         const [{ id }] = await billing.getPackages();
@@ -89,8 +101,9 @@ describe('what the stores do', () => {
         appStore.acknowledgeFails = false;
         await billing.getEntitlement();
         expect(appStore.purchases[0].finished).toBe(true);
+        appStore.purchases = [];
         await billing.purchase('pro.yearly');
-        expect(appStore.purchases[1].finished).toBe(true);
+        expect(appStore.purchases[0].finished).toBe(true);
     });
 
     test('a subscriber is Pro at launch even if the list of active subscriptions is empty', async () => {

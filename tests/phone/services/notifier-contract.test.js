@@ -1,6 +1,10 @@
+import { AndroidImportance } from 'expo-notifications';
+
 import { createPhoneServices } from '@app/services/phone-services';
+import { TimeoutError } from '@shared/lib/deadline';
 import { createStandInNotifier } from '@shared/lib/notifier/stand-in-notifier';
 
+import { withTimePassing } from '../../support/agenda';
 import { IS_IOS, notificationCenter } from '../../support/device';
 import { at, minuteAt } from '../../support/times';
 
@@ -10,6 +14,7 @@ const phone = () => ({
     notifier: createPhoneServices().notifier,
     willPermit: yes => (notificationCenter.answer = yes ? 'granted' : 'denied'),
     fail: () => (notificationCenter.failing = true),
+    hang: () => (notificationCenter.hanging = true),
     tap: ({ id }) => notificationCenter.tap(id),
 });
 
@@ -20,6 +25,7 @@ function standIn() {
         notifier,
         willPermit: willPermit => set({ willPermit }),
         fail: () => set({ failing: true }),
+        hang: () => set({ delayMs: 60_000 }),
         tap: tapped => set({ tapped }),
     };
 }
@@ -53,6 +59,12 @@ describe.each([
         await expect(notifier.schedule(REMINDER)).rejects.toThrow();
     });
 
+    test('gives up on a call that never answers', async () => {
+        const { notifier, hang } = create();
+        hang();
+        await expect(withTimePassing(notifier.schedule(REMINDER))).rejects.toThrow(TimeoutError);
+    });
+
     test('reports each tap once, the one that launched the app included', async () => {
         const { notifier, tap } = create();
         const heard = [];
@@ -68,10 +80,11 @@ describe.each([
     });
 });
 
-test('the phone is given a dated trigger, on a channel that exists', async () => {
+test('the phone is given a dated trigger, on a channel that pops up, in place of version 1’s quiet one', async () => {
+    if (!IS_IOS) notificationCenter.channels.set('reminders', AndroidImportance.DEFAULT);
     await phone().notifier.schedule(REMINDER);
     const { trigger } = notificationCenter.pending.get('a');
     expect(trigger).toMatchObject({ type: 'date', timestamp: at('11:55') });
-    expect([...notificationCenter.channels]).toEqual(IS_IOS ? [] : [trigger.channelId]);
+    expect([...notificationCenter.channels]).toEqual(IS_IOS ? [] : [[trigger.channelId, AndroidImportance.HIGH]]);
     expect(notificationCenter.firedEarly).toEqual([]);
 });

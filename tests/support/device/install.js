@@ -3,7 +3,7 @@ const core = require('expo-modules-core');
 
 const { at } = require('../times');
 const { bridge } = require('./bridge');
-const { calendarApp } = require('./calendar-app');
+const { calendarApp, IS_IOS } = require('./calendar-app');
 const { CalendarNext, LegacyCalendar } = require('./native-calendar');
 const { notificationCenter, notificationModules } = require('./native-notifications');
 const { appStore, ExpoIap } = require('./native-store');
@@ -30,6 +30,7 @@ jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: re
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 require('react-native-reanimated').setUpTests();
+Object.defineProperty(require('react-native').Platform, 'Version', { value: IS_IOS ? '27.0' : 34 });
 
 async function newPhone() {
     jest.useFakeTimers({ now: at('07:00'), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

@@ -1,5 +1,6 @@
 import { NativeModule } from 'expo-modules-core';
 
+import { expo } from '../../../app.json';
 import { codedError } from './bridge';
 import { IS_IOS } from './calendar-app';
 
@@ -11,7 +12,11 @@ export const notificationCenter = {
             status: 'undetermined',
             answer: 'granted',
             failing: false,
-            channels: new Set(),
+            hanging: false,
+            /** Android 14 leaves “Alarms & reminders” off until the user switches it on. */
+            allowsExactAlarms: true,
+            /** Each channel's importance, which can't be changed once it exists. */
+            channels: new Map(),
             /** By identifier. */
             pending: new Map(),
             /** Shown at once, as Android does with a trigger that has no type. */
@@ -50,20 +55,37 @@ const ExpoNotificationPermissionsModule = {
 };
 
 const ExpoNotificationChannelManager = {
-    setNotificationChannelAsync: async id => void notificationCenter.channels.add(id),
+    setNotificationChannelAsync: async (id, { importance }) =>
+        void notificationCenter.channels.set(id, notificationCenter.channels.get(id) ?? importance),
+    deleteNotificationChannelAsync: async id => void notificationCenter.channels.delete(id),
 };
+
+/** Without the permission, Android promises delivery only within an hour. */
+const lateness = () =>
+    IS_IOS ||
+    (notificationCenter.allowsExactAlarms &&
+        expo.android.permissions?.includes('android.permission.SCHEDULE_EXACT_ALARM'))
+        ? 0
+        : 3_600_000;
 
 const ExpoNotificationScheduler = {
     async scheduleNotificationAsync(identifier, content, trigger) {
+        if (notificationCenter.hanging) await new Promise(() => undefined);
         const past = trigger?.timestamp <= Date.now();
         if (notificationCenter.failing || (past && IS_IOS)) throw codedError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
         if (trigger?.type !== 'date') notificationCenter.firedEarly.push(identifier);
-        else if (!past) notificationCenter.pending.set(identifier, { identifier, content, trigger });
+        else if (!past)
+            notificationCenter.pending.set(identifier, {
+                identifier,
+                content,
+                trigger,
+                arrives: trigger.timestamp + lateness(),
+            });
         return identifier;
     },
     cancelScheduledNotificationAsync: async identifier => void notificationCenter.pending.delete(identifier),
     getAllScheduledNotificationsAsync: async () =>
-        [...notificationCenter.pending.values()].filter(({ trigger }) => trigger.timestamp > Date.now()).map(requestOf),
+        [...notificationCenter.pending.values()].filter(({ arrives }) => arrives > Date.now()).map(requestOf),
 };
 
 const ExpoNotificationsEmitter = Object.assign(new NativeModule(), {

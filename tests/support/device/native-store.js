@@ -21,6 +21,12 @@ export const appStore = {
             /** Also `cancelled`, `pending` or `refused`. */
             nextPurchase: 'purchased',
             offline: false,
+            hanging: false,
+            /** iOS only: Screen Time or a profile forbids purchases. */
+            restricted: false,
+            cancelsSignIn: false,
+            /** How long the store's own sheet stays open. */
+            userTakesMs: 0,
             productsMissing: false,
             /** Android reports a failed acknowledgement as `false`, which the library ignores. */
             acknowledgeFails: false,
@@ -41,6 +47,12 @@ export const appStore = {
         return { ...common, ...own, purchaseState: 'purchased', ...fields };
     },
 
+    /** A parent or a bank lets a pending purchase through. */
+    approve(productId) {
+        const purchase = appStore.purchaseOf(productId);
+        appStore.purchases = [...appStore.purchases.filter(other => other.productId !== productId), purchase];
+        ExpoIap.emit('purchase-updated', { ...purchase });
+    },
     subscribe(fields) {
         appStore.purchases.push(appStore.purchaseOf('pro.monthly', fields));
     },
@@ -68,37 +80,45 @@ function productOf(id) {
     return { id, platform: 'android', displayPrice: 'Free', subscriptionOffers };
 }
 
-const online =
+const storeCall =
+    needsNetwork =>
     work =>
     async (...args) => {
-        if (appStore.offline) throw codedError('network-error');
+        if (appStore.hanging) await new Promise(() => undefined);
+        if (appStore.restricted) throw codedError('iap-not-available');
+        if (appStore.offline && needsNetwork) throw codedError('network-error');
         return work(...args);
     };
+const online = storeCall(true);
+/** StoreKit answers from the phone, with expired purchases dropped and no sign of being offline. */
+const localOnIos = storeCall(!IS_IOS);
 
 const owned = () => (IS_IOS ? appStore.purchases : [...appStore.purchases, ...appStore.elsewhere]);
 const isCurrent = ({ expirationDateIOS }) => !IS_IOS || expirationDateIOS > Date.now();
 
-/** A failure arrives by listener and by rejection. */
+/** A failure arrives by listener. The call then rejects on iOS, and resolves empty on Android. */
 function failPurchase(code) {
     ExpoIap.emit('purchase-error', { code, message: code });
-    throw codedError(code);
+    if (IS_IOS) throw codedError(code);
+    return [];
 }
 
-function requestPurchase(request) {
+async function requestPurchase(request) {
+    if (appStore.userTakesMs) await new Promise(resolve => setTimeout(resolve, appStore.userTakesMs));
     const productId = IS_IOS ? request.request.apple.sku : request.skus[0];
     const { nextPurchase } = appStore;
-    if (request.type !== 'subs') failPurchase('developer-error');
-    if (nextPurchase === 'cancelled') failPurchase('user-cancelled');
-    if (nextPurchase === 'refused') failPurchase('purchase-error');
-    if (nextPurchase === 'pending' && IS_IOS) failPurchase('deferred-payment');
-    if (!IS_IOS && owned().some(purchase => purchase.productId === productId)) failPurchase('already-owned');
+    if (request.type !== 'subs') return failPurchase('developer-error');
+    if (nextPurchase === 'cancelled') return failPurchase('user-cancelled');
+    if (nextPurchase === 'refused') return failPurchase('purchase-error');
+    if (nextPurchase === 'pending' && IS_IOS) return failPurchase('deferred-payment');
+    if (!IS_IOS && owned().some(purchase => purchase.productId === productId)) return failPurchase('already-owned');
     if (!IS_IOS) appStore.boughtOffers.push(request.subscriptionOffers[0]?.offerToken ?? `${productId} trial`);
     // StoreKit may answer a second purchase with the first transaction, which the library's listener then drops.
     const current = owned().find(other => other.productId === productId);
     const purchase = current ?? appStore.purchaseOf(productId, { purchaseState: nextPurchase });
     if (!current) appStore.purchases.push(purchase);
     ExpoIap.emit('purchase-updated', { ...purchase });
-    return IS_IOS ? { ...purchase } : [];
+    return IS_IOS ? { ...purchase } : [{ ...purchase }];
 }
 
 function finish(matches) {
@@ -108,22 +128,27 @@ function finish(matches) {
 }
 
 export const ExpoIap = Object.assign(new NativeModule(), {
-    initConnection: online(() => true),
+    initConnection: async () => !appStore.restricted && localOnIos(() => true)(),
     fetchProducts: online((...args) => {
         const [type, skus] = IS_IOS ? [args[0].type, args[0].skus] : args;
         return type === 'subs' && !appStore.productsMissing ? skus.filter(id => PLANS[id]).map(productOf) : [];
     }),
     requestPurchase: online(requestPurchase),
-    finishTransaction: online(({ id }) => finish(purchase => purchase.id === id)),
+    finishTransaction: localOnIos(({ id }) => finish(purchase => purchase.id === id)),
     acknowledgePurchaseAndroid: online(token => finish(purchase => purchase.purchaseToken === token)),
-    getAvailableItems: online(() =>
+    getAvailableItems: localOnIos(options =>
         owned()
-            .filter(isCurrent)
+            .filter(
+                purchase => isCurrent(purchase) && (!purchase.isSuspendedAndroid || options.includeSuspendedAndroid)
+            )
             .map(purchase => ({ ...purchase }))
     ),
-    getActiveSubscriptions: online(() =>
+    getActiveSubscriptions: localOnIos(() =>
         owned()
-            .filter(({ purchaseState }) => purchaseState === 'purchased' && !appStore.activeListEmpty)
+            .filter(
+                ({ purchaseState, isSuspendedAndroid }) =>
+                    purchaseState === 'purchased' && !isSuspendedAndroid && !appStore.activeListEmpty
+            )
             .map(purchase => ({
                 productId: purchase.productId,
                 isActive: isCurrent(purchase),
@@ -132,6 +157,7 @@ export const ExpoIap = Object.assign(new NativeModule(), {
             }))
     ),
     syncIOS: online(() => {
+        if (appStore.cancelsSignIn) throw codedError('user-cancelled');
         appStore.syncs++;
         appStore.purchases.push(...appStore.elsewhere.splice(0));
         return true;

@@ -1,3 +1,5 @@
+import { PlainError } from '../errors';
+
 export interface Offer {
     id: string;
     /** As the store formats it, in the user's currency. */
@@ -12,14 +14,27 @@ export interface Entitlement {
     expiresAt: number | null;
 }
 
-export type PurchaseOutcome = { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' };
+/** `unsettled`: nothing was bought, because an earlier subscription is waiting for payment or on hold. */
+export type PurchaseOutcome =
+    { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' | 'unsettled' };
+
+export class PurchasesRestrictedError extends PlainError {
+    constructor() {
+        super(
+            'Purchases are restricted on this phone, so the store won’t answer. Check Screen Time, or ask whoever manages it.'
+        );
+    }
+}
 
 /** Every call rejects when the store can't be reached or refuses. */
 export interface Billing {
     getPackages(): Promise<Offer[]>;
     purchase(id: string): Promise<PurchaseOutcome>;
-    restore(): Promise<Entitlement>;
+    /** Null if the user cancels the sign-in. */
+    restore(): Promise<Entitlement | null>;
     getEntitlement(): Promise<Entitlement>;
+    /** Reports a purchase that goes through outside `purchase`. Returns a function that stops listening. */
+    onLatePurchase(listener: (entitlement: Entitlement) => void): () => void;
 }
 
 export const NOT_PRO: Entitlement = { isPro: false, expiresAt: null };

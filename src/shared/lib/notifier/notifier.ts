@@ -9,6 +9,7 @@ export interface Reminder {
     sessionId: string | null;
 }
 
+/** Every call but `requestPermission` rejects with a `TimeoutError` if the phone doesn't answer. */
 export interface Notifier {
     hasPermission(): Promise<boolean>;
     requestPermission(): Promise<boolean>;
@@ -16,6 +17,8 @@ export interface Notifier {
     /** Replaces any reminder with the same id. */
     schedule(reminder: Reminder): Promise<void>;
     cancel(id: string): Promise<void>;
+    /** Only on phones that leave it to the user whether reminders come on time. */
+    openExactAlarmSwitch?(): Promise<void>;
     /** Also reports, once, the tap that launched the app. Returns a function that stops listening. */
     onTap(listener: (sessionId: string | null) => void): () => void;
 }

@@ -7,7 +7,17 @@ const offsetReaders = new Map<string, (at: Minute) => number>();
 // Clocks only change on a quarter hour, so one lookup serves the whole quarter.
 const QUARTER_HOUR = 15;
 
+export function isTimeZone(timeZone: string): boolean {
+    try {
+        return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    } catch {
+        return false;
+    }
+}
+
 function createOffsetReader(timeZone: string): (at: Minute) => number {
+    // Android can report a zone that Intl doesn't list, such as GMT+08:00.
+    if (!isTimeZone(timeZone)) return at => -toDate(at).getTimezoneOffset();
     const n = 'numeric';
     const wallClock = new Intl.DateTimeFormat('en-US', {
         timeZone,
