@@ -7,13 +7,9 @@ import { ListGroup, ListRow } from '@shared/ui/list';
 import { Notice } from '@shared/ui/notice';
 import { Sheet } from '@shared/ui/sheet';
 
-import { restartWith, type PreviewServices } from './preview-services';
-
-function pickFile(onPicked: (file: File) => void): void {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.json' });
-    input.addEventListener('change', () => input.files?.[0] && onPicked(input.files[0]));
-    input.click();
-}
+import { pickFiles } from './pick-files';
+import { restartWith } from './preview-services';
+import type { PreviewServices } from './stand-ins';
 
 export function ControlPanel({ services: { calendar, billing, panel } }: { services: PreviewServices }): ReactNode {
     const agenda = useAgenda();
@@ -58,7 +54,7 @@ export function ControlPanel({ services: { calendar, billing, panel } }: { servi
                     kind="action"
                     icon="CalendarDays"
                     title="Load a scenario file"
-                    onPress={() => pickFile(load)}
+                    onPress={() => pickFiles({ accept: '.json' }, files => files.forEach(load))}
                 />
                 <ListRow
                     kind="action"

@@ -1,25 +1,15 @@
-import { NOTHING_SAVED } from '@entities/agenda/saved';
-import { openSaved } from '@entities/agenda/stored-format';
-import type { DatabaseFile, SqlConnection } from '@shared/lib/database/connection';
+import type { SqlConnection } from '@shared/lib/database/connection';
 import { sqliteFile } from '@shared/lib/database/sqlite-file';
 import { StorageError } from '@shared/lib/database/storage-error';
-import { createStore, type Store } from '@shared/lib/store';
-import { deviceClock } from '@shared/lib/time/device-clock';
-import { toMinute } from '@shared/lib/time/minutes';
+import type { Store } from '@shared/lib/store';
 
 import { parseScenario } from '../../tools/scenario/schema';
 import { seedOf } from '../../tools/scenario/seed';
-import { createSampleServices, type SampleServices } from '../services/sample-services';
+import { applySeed, createStandIns, type PreviewServices } from './stand-ins';
 
 const PREFIX = 'preview.';
 /** A scenario left here is loaded at the next start, in place of everything else. */
 const SCENARIO_KEY = `${PREFIX}scenario`;
-
-export interface PreviewServices extends SampleServices {
-    /** A loaded scenario's clock runs on from its own `now`, in its own zone. */
-    time: Store<{ scenario: { aheadMs: number; timeZone: string } | null }>;
-    panel: Store<{ open: boolean }>;
-}
 
 /** The stand-ins play the phone, so they outlive a reload in the browser's own storage. */
 function keepInBrowser<State extends object>(name: string, store: Store<State>): void {
@@ -38,18 +28,6 @@ function claimTab(): Promise<void> {
     });
 }
 
-async function loadScenario(services: PreviewServices, connection: SqlConnection, text: string): Promise<void> {
-    const json = JSON.parse(text);
-    const seed = json === null ? null : seedOf(parseScenario(json));
-    const database = await openSaved({ ...sqliteFile, open: async () => connection }, toMinute(Date.now()));
-    await database.write(database.contents, NOTHING_SAVED);
-    if (!seed) return;
-    await database.write(NOTHING_SAVED, seed.saved);
-    services.time.set({ scenario: { aheadMs: seed.nowMs - Date.now(), timeZone: seed.timeZone } });
-    services.calendar.state.set({ access: 'granted', calendars: seed.calendars, events: seed.events });
-    services.billing.state.set({ subscription: 'active' });
-}
-
 /** Restarts the preview on a scenario's text, or with null as a fresh install on the sample calendar. */
 export function restartWith(scenario: string | null): void {
     if (scenario !== null) parseScenario(JSON.parse(scenario));
@@ -59,46 +37,29 @@ export function restartWith(scenario: string | null): void {
 }
 
 export function createPreviewServices(): PreviewServices {
-    const sample = createSampleServices();
-    const time: PreviewServices['time'] = createStore({ scenario: null });
-    const panel = createStore({ open: false });
-    const todaysSample = sample.calendar.state.get().events;
+    let claimed = false;
+    async function open(): Promise<SqlConnection> {
+        if (!claimed) await claimTab();
+        claimed = true;
+        const connection = await sqliteFile.open();
+        const scenario = localStorage.getItem(SCENARIO_KEY);
+        localStorage.removeItem(SCENARIO_KEY);
+        if (scenario !== null) {
+            const json = JSON.parse(scenario);
+            await applySeed(services, connection, json && seedOf(parseScenario(json)));
+        }
+        return connection;
+    }
+
+    const services = createStandIns({ open });
+    const { time, calendar, billing, notifier } = services;
+    const todaysSample = calendar.state.get().events;
     keepInBrowser('time', time);
-    keepInBrowser('calendar', sample.calendar.state);
-    keepInBrowser('billing', sample.billing.state);
-    keepInBrowser('notifier', sample.notifier.state);
+    keepInBrowser('calendar', calendar.state);
+    keepInBrowser('billing', billing.state);
+    keepInBrowser('notifier', notifier.state);
     // The sample moves with the date; only the events that the app wrote, which have notes, carry over.
     if (!time.get().scenario)
-        sample.calendar.state.set({
-            events: [...todaysSample, ...sample.calendar.state.get().events.filter(({ notes }) => notes)],
-        });
-
-    let claimed = false;
-    const databaseFile: DatabaseFile = {
-        ...sqliteFile,
-        async open() {
-            if (!claimed) await claimTab();
-            claimed = true;
-            const connection = await sqliteFile.open();
-            const scenario = localStorage.getItem(SCENARIO_KEY);
-            localStorage.removeItem(SCENARIO_KEY);
-            if (scenario !== null) await loadScenario(services, connection, scenario);
-            return connection;
-        },
-    };
-    const openPanel = async (): Promise<void> => panel.set({ open: true });
-    const services: PreviewServices = {
-        ...sample,
-        time,
-        panel,
-        databaseFile,
-        clock: {
-            ...deviceClock,
-            now: () => Date.now() + (time.get().scenario?.aheadMs ?? 0),
-            timeZone: () => time.get().scenario?.timeZone ?? deviceClock.timeZone(),
-        },
-        openSystemSettings: openPanel,
-        openStoreSubscriptions: openPanel,
-    };
+        calendar.state.set({ events: [...todaysSample, ...calendar.state.get().events.filter(({ notes }) => notes)] });
     return services;
 }

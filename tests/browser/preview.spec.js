@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 
-const { button, expectStored, onboard, openTab, press, tap } = require('./support/preview');
+const { button, chooseFiles, expectStored, onboard, openTab, press, tap } = require('./support/preview');
 
 async function flip(page, name) {
     await press(page, 'Controls');
@@ -29,10 +29,7 @@ test('the controls set the stand-ins', async ({ page }) => {
 test('a scenario file loads, and a bad one is named', async ({ page }) => {
     await onboard(page);
     await press(page, 'Controls');
-    const load = async file => {
-        const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Load a scenario file')]);
-        await chooser.setFiles(file);
-    };
+    const load = file => chooseFiles(page, 'Load a scenario file', file);
     await load({ name: 'bad.json', mimeType: 'application/json', buffer: Buffer.from('{}') });
     await expect(page.getByText('bad.json: timeZone')).toBeVisible();
     await load('tests/fixtures/scenario.json');

@@ -1,34 +1,34 @@
-import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { parseScenario } from '../scenario/schema';
-import { seedOf } from '../scenario/seed';
+import { loadFile } from './load-file';
 import { planSeed } from './plan-seed';
-import { jsonReport, textReport } from './report';
+import { forTerminal, jsonReport, textReport } from './report';
 
-const USAGE = 'Usage: npm run plan -- [--json] FILE...';
+const USAGE = 'Usage: npm run plan -- [--json] [--now TIME] [--zone ZONE] [--me ADDRESS] FILE...';
 
 function fail(subject: string, error: unknown): void {
-    console.error(`${subject}: ${error instanceof Error ? error.message : String(error)}`);
+    console.error(`${subject}: ${forTerminal(error instanceof Error ? error.message : String(error))}`);
     process.exitCode = 1;
 }
 
 async function main(): Promise<void> {
-    const { values, positionals: files } = parseArgs({
-        options: { json: { type: 'boolean' } },
+    const {
+        values: { json, ...options },
+        positionals: files,
+    } = parseArgs({
+        options: {
+            json: { type: 'boolean' },
+            now: { type: 'string' },
+            zone: { type: 'string' },
+            me: { type: 'string' },
+        },
         allowPositionals: true,
     });
-    if (files.length === 0) throw new Error('name at least one scenario file');
+    if (files.length === 0) throw new Error('name at least one .ics export or scenario file');
     for (const file of files) {
         try {
-            // npm runs scripts from the project's root, and notes where the user was.
-            const text = new TextDecoder().decode(await readFile(resolve(process.env.INIT_CWD ?? '', file)));
-            const scenario = parseScenario(JSON.parse(text));
-            const plan = await planSeed(seedOf(scenario));
-            console.log(
-                values.json ? jsonReport(plan) : textReport(`${scenario.name ?? file} (${scenario.timeZone})`, plan)
-            );
+            const loaded = await loadFile(file, options);
+            console.log((json ? jsonReport : textReport)(loaded, await planSeed(loaded.seed)));
         } catch (error) {
             fail(error instanceof SyntaxError ? `${file}: not UTF-8 JSON` : file, error);
         }

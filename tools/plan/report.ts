@@ -18,11 +18,12 @@ import { shorten } from '@shared/lib/text';
 import { formatDate, type TimeFormatter } from '@shared/lib/time/format';
 import { lengthOf, toDate } from '@shared/lib/time/minutes';
 
+import type { LoadedFile } from './load-file';
 import type { SeedPlan } from './plan-seed';
 
 const idOf = ({ event }: StaleBreak): string => event.copies[0].id;
 
-export function jsonReport({ days, question, skipped }: SeedPlan): string {
+export function jsonReport({ note }: LoadedFile, { days, question, skipped }: SeedPlan): string {
     return JSON.stringify({
         days: days.map(day => day.load),
         suggestions: days
@@ -42,11 +43,14 @@ export function jsonReport({ days, question, skipped }: SeedPlan): string {
         },
         noRoom: days.flatMap(day => day.roomNotes.map(({ message }) => ({ date: day.load.date, message }))),
         skipped,
+        note,
     });
 }
 
 /** A title's control characters would be commands to a terminal. */
-const printable = (text: string): string => shorten(text.replace(/\p{Cc}/gu, ' '), 60);
+export const forTerminal = (text: string): string => text.replace(/\p{Cc}/gu, ' ').replace(/[\u2068\u2069]/g, '');
+
+const printable = (text: string): string => shorten(forTerminal(text), 60);
 
 function dayLines(day: DayPlan, formatTime: TimeFormatter): string[] {
     const { date, score, level } = day.load;
@@ -71,21 +75,13 @@ function dayLines(day: DayPlan, formatTime: TimeFormatter): string[] {
     ];
 }
 
-export function textReport(heading: string, { days, question, skipped, state }: SeedPlan): string {
-    const warning = skipped > 0 ? [describeSkipped(skipped)] : [];
-    const asked = question
-        ? [
-              '',
-              Object.values(describeQuestion(question, state))
-                  .join(' ')
-                  .replace(/[\p{Cc}\u2068\u2069]/gu, ''),
-          ]
-        : [];
+export function textReport({ name, note }: LoadedFile, { days, question, skipped, state }: SeedPlan): string {
     return [
-        printable(heading),
-        ...warning,
+        `${printable(name)} (${state.timeZone})`,
+        ...(skipped > 0 ? [describeSkipped(skipped)] : []),
         ...days.flatMap(day => dayLines(day, selectFormatTime(state))),
-        ...asked,
+        ...(question ? ['', forTerminal(Object.values(describeQuestion(question, state)).join(' '))] : []),
+        ...(note ? ['', note] : []),
         '',
     ].join('\n');
 }

@@ -5,8 +5,8 @@ import { BREAK_TYPES } from '@entities/break/kinds';
 import { areValidBreakHours } from '@entities/plan/day-frame';
 import { USER_CATEGORIES } from '@entities/plan/types';
 import { PlainError } from '@shared/lib/errors';
-import { HOUR, MINUTE_MS, toMinute } from '@shared/lib/time/minutes';
-import { fromWallClock, isTimeZone } from '@shared/lib/time/zone';
+import { HOUR } from '@shared/lib/time/minutes';
+import { isTimeZone, wallClockToMs } from '@shared/lib/time/zone';
 
 const HAS_OFFSET = /[T ]\d.*(Z|[+-]\d\d(:?\d\d)?)$/;
 
@@ -16,7 +16,7 @@ export function parseTime(written: string, timeZone: string): number {
     if (!/^\d{4}-\d\d-\d\d([T ]\d[\d:.,]*(Z|[+-]\d\d(:?\d\d)?)?)?$/.test(text)) return NaN;
     if (HAS_OFFSET.test(text)) return parseISO(text).getTime();
     const wall = parseISO(text.length === 10 ? `${text}T00:00Z` : `${text}Z`).getTime();
-    return Number.isNaN(wall) ? NaN : fromWallClock(toMinute(wall), timeZone) * MINUTE_MS + (wall % MINUTE_MS);
+    return Number.isNaN(wall) ? NaN : wallClockToMs(wall, timeZone);
 }
 
 const id = z.union([z.string(), z.number()], { error: 'expected text' }).transform(value => String(value).trim());

@@ -113,7 +113,7 @@ export function seedOf(scenario: Scenario): Seed {
     const calendars = scenario.calendars.map(({ id, title }, index): CalendarSource => ({
         id,
         title: title || id,
-        source: 'Scenario',
+        source: 'From a file',
         color: null,
         allowsWrite: true,
         isPrimary: index === 0,

@@ -108,7 +108,7 @@ export function prepareEvents(rows: readonly CalendarEvent[], rules?: RowRules):
 }
 
 /** Trips and terms are often typed as timed events. Like all-day ones they are listed, but not scored. */
-export const isDayLong = (event: PlanEvent): boolean => event.allDay || lengthOf(event) >= 23 * HOUR;
+export const isDayLong = (event: Span & { allDay: boolean }): boolean => event.allDay || lengthOf(event) >= 23 * HOUR;
 
 export const repeats = (event: PlanEvent): boolean => event.copies.some(row => row.seriesId !== null);
 

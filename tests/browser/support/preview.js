@@ -48,6 +48,11 @@ async function press(page, ...names) {
         await click(button(page, name).first(), { isStepper: name === names[index - 1] && /earlier|later/.test(name) });
 }
 
+async function chooseFiles(page, buttonName, files) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, buttonName)]);
+    await chooser.setFiles(files);
+}
+
 /** Opens the preview as a fresh install on the sample calendar, and goes through onboarding. */
 async function onboard(page) {
     await page.goto('./');
@@ -92,6 +97,7 @@ module.exports = {
     button,
     calendarTitles,
     changeCalendar,
+    chooseFiles,
     click,
     editEvents,
     event,

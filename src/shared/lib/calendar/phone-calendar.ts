@@ -17,7 +17,7 @@ import type {
     OwnerCheck,
 } from './calendar';
 import { matchesQuery, refuseForeign, refuseTooMany, refuseUnwritable } from './guards';
-import { isInvitation, readAttendance, userAddressOf } from './phone-attendance';
+import { isInvitation, readAttendance, userAddressOf } from './attendance';
 import { copyCalendar, copyEvent, markUnruledSeries } from './phone-fields';
 import { isCancelled } from './rows';
 

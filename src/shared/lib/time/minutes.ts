@@ -13,6 +13,7 @@ export interface Span {
 export const MINUTE_MS = 60_000;
 export const HOUR = 60;
 export const DAY = 24 * HOUR;
+export const DAY_MS = DAY * MINUTE_MS;
 
 export const toMinute = (milliseconds: number): Minute => Math.floor(milliseconds / MINUTE_MS);
 export const toDate = (minute: Minute): Date => new Date(minute * MINUTE_MS);

@@ -1,4 +1,4 @@
-import { DAY, toDate, toMinute, utcDate, type IsoDate, type Minute } from './minutes';
+import { DAY, MINUTE_MS, toDate, toMinute, utcDate, type IsoDate, type Minute } from './minutes';
 
 // Zones go through Intl by name: Hermes can keep Date's local offset after the phone changes zone,
 // and lacks the `longOffset` format that @date-fns/tz needs.
@@ -62,3 +62,7 @@ export function fromWallClock(wall: Minute, timeZone: string): Minute {
     const after = offsetAt(wall + DAY, timeZone);
     return offsetAt(wall - after, timeZone) === after ? wall - after : wall - before;
 }
+
+/** As `fromWallClock`, in milliseconds. */
+export const wallClockToMs = (wall: number, timeZone: string): number =>
+    wall + (fromWallClock(toMinute(wall), timeZone) - toMinute(wall)) * MINUTE_MS;
