@@ -24,5 +24,24 @@ module.exports = [
             'no-restricted-properties': ['error', ...BANNED.map(property => ({ property }))],
         },
     },
+    {
+        // The planner, and the entities that it rests on, run in plain Node too.
+        files: ['src/entities/{plan,break,calendar,training}/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        'react*',
+                        '@react-*',
+                        'expo*',
+                        '@shared/ui/*',
+                        '@entities/agenda/*',
+                        '@entities/day-load/*',
+                    ],
+                },
+            ],
+        },
+    },
     { files: ['tests/**', 'bench/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ];

@@ -1,4 +1,4 @@
-import { messageOf, PlainError } from '@shared/lib/errors';
+import { messageOf, UserFacingError } from '@shared/lib/errors';
 import { deviceClock } from '@shared/lib/time/device-clock';
 
 import { findBusyDays, hasNothingToScore, type BusyDays } from '../../tools/ics/busy-days';
@@ -18,7 +18,7 @@ export async function loadExports(files: File[], me: string): Promise<LoadedExpo
     const calendars = await Promise.all(
         files.map(file =>
             readExport(file, viewpoint.timeZone).catch((cause: unknown) => {
-                throw new PlainError(`${file.name}: ${messageOf(cause, 'The file couldn’t be read.')}`, { cause });
+                throw new UserFacingError(`${file.name}: ${messageOf(cause, 'The file couldn’t be read.')}`, { cause });
             })
         )
     );

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { toMinute } from '@shared/lib/time/minutes';
 
 import { SEEDED_FOR_MS } from '../../tools/ics/export-seed';
@@ -19,7 +19,7 @@ export function createOwnCalendarServices(seed: Seed): PreviewServices {
     const { getEvents } = services.calendar;
     services.calendar.getEvents = async query => {
         if (query.end > toMinute(seed.nowMs + SEEDED_FOR_MS))
-            throw new PlainError('Load your file again to see these days.');
+            throw new UserFacingError('Load your file again to see these days.');
         return getEvents(query);
     };
     return services;

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStandInBilling, type StandInBilling } from '@shared/lib/billing/stand-in-billing';
 import { createStandInCalendar, type StandInCalendar } from '@shared/lib/calendar/stand-in-calendar';
 import { sqliteFile } from '@shared/lib/database/sqlite-file';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { createStandInNotifier, type StandInNotifier } from '@shared/lib/notifier/stand-in-notifier';
 import type { Services } from '@shared/lib/services';
 import { deviceClock } from '@shared/lib/time/device-clock';
@@ -19,7 +19,7 @@ export interface SampleServices extends Services {
 }
 
 const notHere = (what: string) => (): Promise<void> =>
-    Promise.reject(new PlainError(`On a phone, this opens ${what}.`));
+    Promise.reject(new UserFacingError(`On a phone, this opens ${what}.`));
 
 /** The stand-ins as on a fresh install, with a sample calendar around today. */
 export function createSampleServices(): SampleServices {

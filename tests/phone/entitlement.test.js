@@ -1,5 +1,5 @@
 import { selectIsPro } from '@entities/entitlement/entitlement';
-import { checkEntitlement, markClock, restorePurchases, subscribe } from '@features/subscribe/subscription';
+import { checkEntitlement, recordLatestTime, restorePurchases, subscribe } from '@features/subscribe/subscription';
 
 import { launch } from '../support/agenda';
 import { appStore, disk } from '../support/device';
@@ -8,7 +8,7 @@ import { at } from '../support/times';
 async function isProOnLaunchAt(time) {
     jest.setSystemTime(time);
     const agenda = await launch();
-    await markClock(agenda);
+    await recordLatestTime(agenda);
     await checkEntitlement(agenda);
     return selectIsPro(agenda.store.get());
 }

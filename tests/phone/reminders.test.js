@@ -9,7 +9,7 @@ import { appStore, calendarApp, disk, notificationCenter, settings } from '../su
 import { at, clockOf, during } from '../support/times';
 
 async function scheduled(agenda) {
-    await agenda.reminderTurn(async () => undefined);
+    await agenda.reminderQueue(async () => undefined);
     return [...notificationCenter.pending.values()].map(
         ({ trigger, content }) => `${clockOf(trigger.timestamp / 60_000)} ${content.title}: ${content.body}`
     );

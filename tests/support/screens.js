@@ -3,7 +3,7 @@ import { AppState, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { App } from '@app/App';
+import { App } from '@app/app';
 import { createPhoneServices } from '@app/services/phone-services';
 
 import { install } from './agenda';

@@ -1,5 +1,5 @@
 import { pushTo } from '@shared/lib/collections';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { quote } from '@shared/lib/text';
 import { DAY_MS } from '@shared/lib/time/minutes';
 
@@ -43,7 +43,7 @@ function periodsNear(event: IcsEvent, changes: readonly IcsEvent[], within: Peri
         let count = 0;
         for (const wall of repeatsOf(parts, start.wall, from, Math.min(to, (until?.wall ?? to) + DAY_MS))) {
             if (++count > MOST_REPEATS)
-                throw new PlainError(`${quote(event.title)} repeats more than 20,000 times, which is the limit.`);
+                throw new UserFacingError(`${quote(event.title)} repeats more than 20,000 times, which is the limit.`);
             if (wall >= from && (!until || start.zone(wall) <= instantOf(until)))
                 starts.unshift({ start: { ...start, wall } });
         }
@@ -80,11 +80,11 @@ export function occurrencesNear(
                 occurrences.push({ ...period, event, id: repeats && uid ? `series ${uid}` : `${index}`, slot });
             }
         } catch (error) {
-            if (error instanceof PlainError) throw error;
+            if (error instanceof UserFacingError) throw error;
             failed++;
         }
         if (occurrences.length > MOST_OCCURRENCES)
-            throw new PlainError('Its events repeat more than 100,000 times, which is the limit.');
+            throw new UserFacingError('Its events repeat more than 100,000 times, which is the limit.');
     });
     return { occurrences, failed };
 }

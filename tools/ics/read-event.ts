@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
 import type { Guest } from '@shared/lib/calendar/attendance';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { DAY_MS } from '@shared/lib/time/minutes';
 
 import { instantOf, type Component, type IcsTime, type Property, type ReadTime } from './times';
@@ -13,7 +13,7 @@ export interface RuleParts extends Record<string, unknown> {
     count?: number;
 }
 
-export interface RepeatRule {
+interface RepeatRule {
     parts: RuleParts;
     /** The last moment at which it may start. */
     until: IcsTime | null;
@@ -45,7 +45,7 @@ const after = (start: IcsTime, duration: string): IcsTime => ({
 });
 
 function readRule({ until, ...parts }: RuleParts, start: IcsTime, readTime: ReadTime): RepeatRule {
-    if (!parts.freq) throw new PlainError('a repeat rule has no frequency');
+    if (!parts.freq) throw new UserFacingError('a repeat rule has no frequency');
     if (!until) return { parts, until: null };
     const last = readTime(until);
     const zone = String(until).endsWith('Z') ? last.zone : start.zone;
@@ -64,7 +64,7 @@ export function readEvent([, properties]: Component, readTime: ReadTime): IcsEve
 
     const start = time(first('dtstart'));
     const replaces = first('recurrence-id');
-    if (replaces?.[1].range) throw new PlainError('a change to “this and future” occurrences isn’t supported');
+    if (replaces?.[1].range) throw new UserFacingError('a change to “this and future” occurrences isn’t supported');
     return {
         uid: text('uid'),
         sequence: Number(text('sequence')) || 0,

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import { messageOf, PlainError } from '@shared/lib/errors';
+import { messageOf, UserFacingError } from '@shared/lib/errors';
 import { quote } from '@shared/lib/text';
 
 import { readEvent, type IcsEvent } from './read-event';
@@ -37,7 +37,7 @@ function parseZones(text: string): Component[] {
     try {
         return [...new Set(cutBlocks(text, 'VTIMEZONE'))].map(block => ICAL.parse(block));
     } catch (cause) {
-        throw new PlainError('One of its time zones is damaged. Export the calendar again.', { cause });
+        throw new UserFacingError('One of its time zones is damaged. Export the calendar again.', { cause });
     }
 }
 
@@ -49,18 +49,18 @@ function calendarName(text: string): string {
 }
 
 function refuseOtherFiles(text: string): void {
-    if (text.trim() === '') throw new PlainError('The file is empty.');
+    if (text.trim() === '') throw new UserFacingError('The file is empty.');
     if (text.startsWith('PK'))
-        throw new PlainError('This is a zip archive. Unpack it, and pick the .ics files inside.');
+        throw new UserFacingError('This is a zip archive. Unpack it, and pick the .ics files inside.');
     if (!/^BEGIN:VCALENDAR$/im.test(text))
-        throw new PlainError('This isn’t an .ics export in UTF-8: it has no BEGIN:VCALENDAR line.');
+        throw new UserFacingError('This isn’t an .ics export in UTF-8: it has no BEGIN:VCALENDAR line.');
     if (!/\nEND:VCALENDAR/i.test(text))
-        throw new PlainError('The file is cut short: it has no END:VCALENDAR line. Export the calendar again.');
+        throw new UserFacingError('The file is cut short: it has no END:VCALENDAR line. Export the calendar again.');
 }
 
 /** Rejects with a message that names the cause. Times without a zone are in `localZone`. */
 export async function readExport(file: ExportFile, localZone: string): Promise<CalendarExport> {
-    if (file.size > LARGEST_BYTES) throw new PlainError('The file is over 50 MB, which is the limit.');
+    if (file.size > LARGEST_BYTES) throw new UserFacingError('The file is over 50 MB, which is the limit.');
     // An editor may have changed the line ends, or left spaces before them. A folded line's own spaces stay.
     const text = (await file.text()).replace(/\r\n?/g, '\n').replace(/(?<![ \t])[ \t]+\n(?![ \t])/g, '\n');
     refuseOtherFiles(text);
@@ -75,8 +75,8 @@ export async function readExport(file: ExportFile, localZone: string): Promise<C
         }
     }
     if (events.length === 0 && errors.length > 0)
-        throw new PlainError(`None of its events could be read: ${messageOf(errors[0], 'a line is malformed')}.`);
+        throw new UserFacingError(`None of its events could be read: ${messageOf(errors[0], 'a line is malformed')}.`);
     const restless = events.find(({ rules }) => rules.some(({ parts }) => parts.freq === 'SECONDLY'));
-    if (restless) throw new PlainError(`${quote(restless.title)} repeats by the second, which is past the limit.`);
+    if (restless) throw new UserFacingError(`${quote(restless.title)} repeats by the second, which is past the limit.`);
     return { name: calendarName(text) || file.name.replace(/(\.ical)?\.ics$/i, ''), events, skipped: errors.length };
 }

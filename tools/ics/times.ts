@@ -1,12 +1,12 @@
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { quote } from '@shared/lib/text';
 import { isTimeZone, wallClockToMs } from '@shared/lib/time/zone';
 
 /** Turns a local time, counted as if it were UTC, into the true one. Both are in milliseconds. */
-export type Zone = (wall: number) => number;
+type Zone = (wall: number) => number;
 
 export interface IcsTime {
     wall: number;
@@ -53,11 +53,11 @@ export function timeReader(definitions: Component[], localZone: string): ReadTim
         const [, date, clock, utc] = /^(\d{4}-\d\d-\d\d)(?:T::|T(\d\d:\d\d:\d\d)(Z)?)?$/.exec(String(written)) ?? [];
         const wall = Date.parse(`${date}T${clock ?? '00:00:00'}Z`);
         if (!date || Number.isNaN(wall) || new Date(date).getUTCDate() !== Number(date.slice(8)))
-            throw new PlainError('a time is missing or unreadable');
+            throw new UserFacingError('a time is missing or unreadable');
         if (!clock || utc) return { wall, zone: UTC, isDate: !clock };
         if (!zones.has(zoneId)) zones.set(zoneId, zoneNamed(zoneId));
         const zone = zones.get(zoneId);
-        if (!zone) throw new PlainError(`the time zone ${quote(zoneId)} is unknown`);
+        if (!zone) throw new UserFacingError(`the time zone ${quote(zoneId)} is unknown`);
         return { wall, zone, isDate: false };
     };
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { BREAK_TYPES } from '@entities/break/kinds';
 import { areValidBreakHours } from '@entities/plan/day-frame';
 import { USER_CATEGORIES } from '@entities/plan/types';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { HOUR } from '@shared/lib/time/minutes';
 import { isTimeZone, wallClockToMs } from '@shared/lib/time/zone';
 
@@ -83,8 +83,8 @@ const schema = z.object({
 
 export type Scenario = z.infer<typeof schema>;
 
-const fieldError = (field: string, problem: string): PlainError =>
-    new PlainError(`${field || 'top level'}: ${problem}`);
+const fieldError = (field: string, problem: string): UserFacingError =>
+    new UserFacingError(`${field || 'top level'}: ${problem}`);
 
 /** Throws a message that names the first wrong field. */
 export function parseScenario(json: unknown): Scenario {

@@ -1,7 +1,7 @@
 import { byId, NOTHING_SAVED, type Saved } from '@entities/agenda/saved';
 import { BREAKS } from '@entities/break/kinds';
 import { markerReader, notesFor, TAG_SYMBOLS } from '@entities/break/marker';
-import { refsOf } from '@entities/calendar/calendar-ref';
+import { identitiesOf } from '@entities/calendar/calendar-identity';
 import { DEFAULT_BREAK_HOURS } from '@entities/plan/day-frame';
 import { prepareEvents, repeats, spanOfRow } from '@entities/plan/events';
 import { needIdOf } from '@entities/plan/needs';
@@ -119,7 +119,7 @@ export function seedOf(scenario: Scenario): Seed {
         isPrimary: index === 0,
         problem: null,
     }));
-    const refs = refsOf(calendars);
+    const identities = identitiesOf(calendars);
 
     const hides = (scenario.hidden ?? []).flatMap((entry, index) =>
         selectionsFor(entry, `hide-${index}`, events, timeZone).map(selection => ({
@@ -136,15 +136,15 @@ export function seedOf(scenario: Scenario): Seed {
             correctedAt: entry.start ? now : now - 1,
         }))
     );
-    const calendarSettings = refs.flatMap(ref => {
-        const setting = scenario.corrections?.filter(({ calendarId }) => calendarId === ref.id).pop();
-        return setting ? { ...ref, category: setting.category } : [];
+    const calendarSettings = identities.flatMap(identity => {
+        const setting = scenario.corrections?.filter(({ calendarId }) => calendarId === identity.id).pop();
+        return setting ? { ...identity, category: setting.category } : [];
     });
     const saved: Saved = {
         ...NOTHING_SAVED,
         settings: {
             onboardingDone: true,
-            selectedCalendars: refs,
+            selectedCalendars: identities,
             calendarSettings,
             titleSalt: SALT,
             breakHours: scenario.breakHours ?? DEFAULT_BREAK_HOURS,

@@ -46,7 +46,7 @@ export interface AgendaState {
 }
 
 /** A break whose write reported failure or never answered, and so may yet turn up. */
-export interface UnsureWrite {
+export interface UnconfirmedWrite {
     marker: Marker;
     calendarId: string;
     /** It may still be under way. */
@@ -61,9 +61,9 @@ export interface Agenda {
     store: Store<AgendaState>;
     save: Save<Saved>;
     /** Calendar reads and writes take turns, so an old read can't replace a newer one or race a write. */
-    calendarTurn: Queue;
-    storeTurn: Queue;
-    reminderTurn: Queue;
+    calendarQueue: Queue;
+    billingQueue: Queue;
+    reminderQueue: Queue;
     waitingRefresh: Promise<void> | null;
     /** A reread cuts itself short while this is above zero. */
     waitingWrites: number;
@@ -71,7 +71,7 @@ export interface Agenda {
     /** The next reread asks again about every event's attendees. */
     recheckEveryone: boolean;
     /** By marker ref. */
-    unsureWrites: Map<string, UnsureWrite>;
+    unconfirmedWrites: Map<string, UnconfirmedWrite>;
     /** Lookups outside the three days that needn't be repeated until the next launch. */
     settledLookups: Set<string>;
 }
@@ -85,7 +85,7 @@ const momentOf = (clock: Clock): Moment => ({
 });
 
 /** Rereads the clock, the zone and the 12- or 24-hour setting, and returns the time. */
-export function tick({ store, services }: Agenda): Minute {
+export function readClock({ store, services }: Agenda): Minute {
     store.set(momentOf(services.clock));
     return store.get().now;
 }
@@ -115,14 +115,14 @@ export async function openAgenda(services: Services): Promise<Agenda> {
         services,
         store,
         save: createWriteQueue(database, saved => store.set({ saved })),
-        calendarTurn: createQueue(),
-        storeTurn: createQueue(),
-        reminderTurn: createQueue(),
+        calendarQueue: createQueue(),
+        billingQueue: createQueue(),
+        reminderQueue: createQueue(),
         waitingRefresh: null,
         waitingWrites: 0,
         attendance: new Map(),
         recheckEveryone: false,
-        unsureWrites: new Map(),
+        unconfirmedWrites: new Map(),
         settledLookups: new Set(),
     };
 }

@@ -1,7 +1,12 @@
 import { memoizeOne } from 'memoize-one';
 
 import type { AppEventLink } from '@entities/break/link';
-import { refsOf, resolveRef, resolveRefs, type CalendarRef } from '@entities/calendar/calendar-ref';
+import {
+    identitiesOf,
+    matchCalendar,
+    matchCalendars,
+    type CalendarIdentity,
+} from '@entities/calendar/calendar-identity';
 import type { CategoryChoice } from '@entities/plan/types';
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
 import { shorten } from '@shared/lib/text';
@@ -15,28 +20,29 @@ const NO_CALENDARS: CalendarSource[] = [];
 
 export const selectCalendars = (state: CalendarState): CalendarSource[] => state.calendars ?? NO_CALENDARS;
 
-const liveRefs = memoizeOne(refsOf);
-export const selectLiveRefs = (state: CalendarState): CalendarRef[] => liveRefs(selectCalendars(state));
+const liveIdentities = memoizeOne(identitiesOf);
+export const selectLiveIdentities = (state: CalendarState): CalendarIdentity[] =>
+    liveIdentities(selectCalendars(state));
 
-export const selectCalendarRef = (state: CalendarState, calendarId: string): CalendarRef | undefined =>
-    selectLiveRefs(state).find(({ id }) => id === calendarId);
+export const selectCalendarIdentity = (state: CalendarState, calendarId: string): CalendarIdentity | undefined =>
+    selectLiveIdentities(state).find(({ id }) => id === calendarId);
 
-const chosenIds = memoizeOne((live: CalendarRef[], chosen: CalendarRef[] = []) =>
-    resolveRefs(chosen, live).flatMap(ref => ref?.id ?? [])
+const chosenIds = memoizeOne((live: CalendarIdentity[], chosen: CalendarIdentity[] = []) =>
+    matchCalendars(chosen, live).flatMap(identity => identity?.id ?? [])
 );
 export const selectChosenIds = (state: CalendarState): string[] =>
-    chosenIds(selectLiveRefs(state), state.saved.settings.selectedCalendars);
+    chosenIds(selectLiveIdentities(state), state.saved.settings.selectedCalendars);
 
 const calendarSettings = memoizeOne(
-    (live: CalendarRef[], settings: CalendarSetting[] = []) =>
+    (live: CalendarIdentity[], settings: CalendarSetting[] = []) =>
         new Map(
-            resolveRefs(settings, live).flatMap((ref, index) =>
-                ref ? [[ref.id, settings[index]!.category] as const] : []
+            matchCalendars(settings, live).flatMap((identity, index) =>
+                identity ? [[identity.id, settings[index]!.category] as const] : []
             )
         )
 );
 export const selectCalendarSettings = (state: CalendarState): ReadonlyMap<string, CategoryChoice> =>
-    calendarSettings(selectLiveRefs(state), state.saved.settings.calendarSettings);
+    calendarSettings(selectLiveIdentities(state), state.saved.settings.calendarSettings);
 
 const writable = memoizeOne((calendars: CalendarSource[]) => calendars.filter(calendar => calendar.allowsWrite));
 export const selectWritable = (state: CalendarState): CalendarSource[] => writable(selectCalendars(state));
@@ -44,7 +50,7 @@ export const selectWritable = (state: CalendarState): CalendarSource[] => writab
 /** The user's choice while it can be written to; otherwise one being read, the phone's primary for preference. */
 export function selectWriteCalendar(state: CalendarState): CalendarSource | undefined {
     const preferred = state.saved.settings.defaultWriteCalendar;
-    const preferredId = preferred && resolveRef(preferred, selectLiveRefs(state))?.id;
+    const preferredId = preferred && matchCalendar(preferred, selectLiveIdentities(state))?.id;
     const all = selectWritable(state);
     const chosen = all.filter(({ id }) => selectChosenIds(state).includes(id));
     const soundCount = selectCalendars(state).filter(
@@ -61,8 +67,9 @@ export function selectWriteCalendar(state: CalendarState): CalendarSource | unde
 
 /** The calendar that holds a linked break now, if that is still on the phone. */
 export function selectLinkCalendarId(state: CalendarState, { calendar, calendarId }: AppEventLink): string | undefined {
-    const ref = calendar ?? state.saved.settings.selectedCalendars?.find(({ id }) => id === calendarId);
-    return (ref ? resolveRef(ref, selectLiveRefs(state)) : selectCalendarRef(state, calendarId))?.id;
+    const identity = calendar ?? state.saved.settings.selectedCalendars?.find(({ id }) => id === calendarId);
+    return (identity ? matchCalendar(identity, selectLiveIdentities(state)) : selectCalendarIdentity(state, calendarId))
+        ?.id;
 }
 
 export function calendarTitles(rows: readonly { calendarId: string }[], state: CalendarState): string {

@@ -130,7 +130,7 @@ const suggestions = memoizeOne((all: DayPlan[]) => all.flatMap(day => day.sugges
 export const selectSuggestions = (state: AgendaState): Suggestion[] => suggestions(plannedDays(state));
 
 /** The day's stale breaks that no suggestion offers to move. */
-export const unplacedStale = (day: DayPlan): StaleBreak[] =>
+const unplacedStale = (day: DayPlan): StaleBreak[] =>
     day.stale.filter(stale => !day.suggestions.some(({ moves }) => moves === stale));
 
 const unplaced = memoizeOne((all: DayPlan[]) => all.flatMap(unplacedStale));

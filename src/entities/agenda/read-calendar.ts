@@ -2,29 +2,29 @@ import { markerReader } from '@entities/break/marker';
 import type { CalendarSource, Listing } from '@shared/lib/calendar/calendar';
 import { keepIfEqual } from '@shared/lib/collections';
 import { TimeoutError } from '@shared/lib/deadline';
-import { messageOf, PlainError } from '@shared/lib/errors';
+import { messageOf, UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import { watchFor } from '@shared/lib/store';
 import { quote } from '@shared/lib/text';
 import type { Span } from '@shared/lib/time/minutes';
 
-import { tick, type Agenda, type AgendaState } from './agenda';
+import { readClock, type Agenda, type AgendaState } from './agenda';
 import { withAttendance, type Recheck } from './attendance';
 import {
     selectCalendars,
     selectChosenIds,
     selectLinkCalendarId,
-    selectLiveRefs,
+    selectLiveIdentities,
     selectWriteCalendar,
 } from './calendar-selectors';
-import { withoutDoubles } from './late-writes';
 import { selectEvents, selectFrames } from './plan-selectors';
 import { together } from './saved';
-import { updateCalendarRefs } from './update-calendar-refs';
 import { forgetDeleted, lookUpLinks, updateLinks } from './update-links';
+import { updateRememberedCalendars } from './update-remembered-calendars';
 import { lookUpSeries, updateSelections } from './update-selections';
+import { withoutDoubles } from './without-doubles';
 
-export const READ_FAILED = 'Your calendar couldn’t be read.';
+const READ_FAILED = 'Your calendar couldn’t be read.';
 
 /** Lists the chosen calendars and the write calendar, and from any other only the breaks booked there from this phone. */
 async function listRows(
@@ -40,11 +40,11 @@ async function listRows(
         ...Object.values(links).flatMap(
             link => (link.bookedHere && link.end > window.start && selectLinkCalendarId(state, link)) || []
         ),
-        ...[...agenda.unsureWrites.values()].map(({ calendarId }) => calendarId),
+        ...[...agenda.unconfirmedWrites.values()].map(({ calendarId }) => calendarId),
     ];
     const calendarIds = [...new Set([...readIds, ...bookedOn])];
     const markerOf = markerReader(Object.values(links));
-    const isBookedHere = (ref = ''): boolean => links[ref]?.bookedHere === true || agenda.unsureWrites.has(ref);
+    const isBookedHere = (ref = ''): boolean => links[ref]?.bookedHere === true || agenda.unconfirmedWrites.has(ref);
 
     const { rows, failedCalendarIds } = await calendar.getEvents({
         ...window,
@@ -94,7 +94,7 @@ async function readEvents(agenda: Agenda, calendars: CalendarSource[], recheck: 
     agenda.store.set({ calendars, reading, readAt: before.now, readError: null });
     const saving = agenda.save(
         together(
-            updateCalendarRefs(calendars, selectLiveRefs(state)),
+            updateRememberedCalendars(calendars, selectLiveIdentities(state)),
             updateLinks(agenda, state, [...listed, ...linked.rows]),
             forget,
             updateSelections(
@@ -122,7 +122,7 @@ function describeFailure(error: unknown, state: AgendaState): string {
 /** Call inside the calendar's queue. Rejects, with a message for the user, unless the state now holds a fresh read. */
 export async function readCalendar(agenda: Agenda, recheck: Recheck): Promise<void> {
     const { store, services } = agenda;
-    tick(agenda);
+    readClock(agenda);
     try {
         const access = await services.calendar.getAccess();
         store.set(access === 'granted' ? { access } : { access, calendars: null, reading: null, readError: null });
@@ -136,7 +136,12 @@ export async function readCalendar(agenda: Agenda, recheck: Recheck): Promise<vo
         logFailure('Reading the calendar')(error);
         const readError = describeFailure(error, store.get());
         store.set({ readError });
-        throw new PlainError(readError, { cause: error, until: watchFor(store, state => state.readError === null) });
+        throw new UserFacingError(readError, {
+            cause: error,
+            until: watchFor(store, state => state.readError === null),
+        });
     }
-    throw new PlainError('Calendar access is off.', { until: watchFor(store, state => state.access === 'granted') });
+    throw new UserFacingError('Calendar access is off.', {
+        until: watchFor(store, state => state.access === 'granted'),
+    });
 }

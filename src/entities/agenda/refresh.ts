@@ -25,7 +25,7 @@ async function reread(agenda: Agenda): Promise<boolean> {
 /** Rereads the events, and the attendees of new and changed ones. Calls made while one is waiting share it. */
 export function refreshChanges(agenda: Agenda): Promise<void> {
     return (agenda.waitingRefresh ??= agenda
-        .calendarTurn(() => reread(agenda))
+        .calendarQueue(() => reread(agenda))
         .then(finished => (finished ? undefined : refreshChanges(agenda))));
 }
 

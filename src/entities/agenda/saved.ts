@@ -1,17 +1,17 @@
 import type { AppEventLink } from '@entities/break/link';
-import type { CalendarRef, ChosenCalendar } from '@entities/calendar/calendar-ref';
+import type { CalendarIdentity, ChosenCalendar } from '@entities/calendar/calendar-identity';
 import type { CachedEntitlement } from '@entities/entitlement/entitlement';
 import type { BreakHours, CategoryChoice, Correction, HiddenEvent } from '@entities/plan/types';
 import type { Minute } from '@shared/lib/time/minutes';
 
-export interface CalendarSetting extends CalendarRef {
+export interface CalendarSetting extends CalendarIdentity {
     category: CategoryChoice;
 }
 
 interface Settings {
     selectedCalendars: ChosenCalendar[];
     calendarSettings: CalendarSetting[];
-    defaultWriteCalendar: CalendarRef | null;
+    defaultWriteCalendar: CalendarIdentity | null;
     breakHours: BreakHours;
     /** Salts every title hash made on this install. */
     titleSalt: string;

@@ -52,7 +52,12 @@ export const MIGRATIONS: readonly string[] = [
 const minute = pipe(number(), minValue(-1e9), maxValue(4e9));
 const span = { start: minute, end: minute };
 const category = picklist([...USER_CATEGORIES, 'automatic']);
-const calendarRef = { id: string(), titleHash: string(), sourceHash: string(), namesakeIds: optional(array(string())) };
+const calendarIdentity = {
+    id: string(),
+    titleHash: string(),
+    sourceHash: string(),
+    namesakeIds: optional(array(string())),
+};
 const anchor = object({
     ...span,
     eventId: string(),
@@ -84,9 +89,9 @@ const filedBy =
         isShaped(record, id) && (record as Record<string, unknown>)[field] === id;
 
 const SETTINGS: Record<keyof Saved['settings'], Check> = {
-    selectedCalendars: shaped(array(object({ ...calendarRef, label: optional(string()) }))),
-    calendarSettings: shaped(array(object({ ...calendarRef, category }))),
-    defaultWriteCalendar: shaped(nullable(object(calendarRef))),
+    selectedCalendars: shaped(array(object({ ...calendarIdentity, label: optional(string()) }))),
+    calendarSettings: shaped(array(object({ ...calendarIdentity, category }))),
+    defaultWriteCalendar: shaped(nullable(object(calendarIdentity))),
     breakHours: shaped(pipe(object({ from: number(), to: number() }), check(areValidBreakHours))),
     titleSalt: shaped(string()),
     remindersOn: shaped(boolean()),
@@ -103,7 +108,7 @@ const link = object({
     needId: nullable(string()),
     calendarEventId: string(),
     calendarId: string(),
-    calendar: optional(object(calendarRef)),
+    calendar: optional(object(calendarIdentity)),
     createdAt: minute,
     bookedHere: optional(boolean()),
     kept: optional(boolean()),

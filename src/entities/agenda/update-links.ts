@@ -9,7 +9,7 @@ import { logFailure } from '@shared/lib/log';
 import type { Span } from '@shared/lib/time/minutes';
 
 import type { Agenda, AgendaState, Reading } from './agenda';
-import { selectCalendarRef, selectLinkCalendarId } from './calendar-selectors';
+import { selectCalendarIdentity, selectLinkCalendarId } from './calendar-selectors';
 import { selectDays } from './plan-selectors';
 import { dismiss, put, remove, together, type Change } from './saved';
 
@@ -68,12 +68,12 @@ export function updateLinks(agenda: Agenda, state: AgendaState, rows: readonly C
             // If the user duplicated the event, the link stays with the original.
             if (found[ref] && (row.id !== old?.calendarEventId || found[ref].calendarEventId === row.id)) continue;
             found[ref] = keepIfEqual(old, {
-                ...(old ?? { createdAt: state.now, bookedHere: agenda.unsureWrites.has(ref) }),
+                ...(old ?? { createdAt: state.now, bookedHere: agenda.unconfirmedWrites.has(ref) }),
                 ...marker,
                 ...span,
                 calendarEventId: row.id,
                 calendarId: row.calendarId,
-                calendar: selectCalendarRef(state, row.calendarId),
+                calendar: selectCalendarIdentity(state, row.calendarId),
             });
         }
         return put(

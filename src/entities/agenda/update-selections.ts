@@ -5,14 +5,14 @@ import type { EventAnchor, PlanEvent, Selection } from '@entities/plan/types';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 
 import type { Agenda, AgendaState } from './agenda';
-import { selectCalendarRef, selectChosenIds } from './calendar-selectors';
+import { selectCalendarIdentity, selectChosenIds } from './calendar-selectors';
 import { selectEvents } from './plan-selectors';
 import { byId, put, together, type Change } from './saved';
 
 /** The rows that now start when the anchored occurrence did. Its own calendar is enough, unless a resync replaced that. */
 export async function rowsAtAnchor(agenda: Agenda, anchor: EventAnchor, state: AgendaState): Promise<CalendarEvent[]> {
     const { rows } = await agenda.services.calendar.getEvents({
-        calendarIds: selectCalendarRef(state, anchor.calendarId) ? [anchor.calendarId] : selectChosenIds(state),
+        calendarIds: selectCalendarIdentity(state, anchor.calendarId) ? [anchor.calendarId] : selectChosenIds(state),
         start: anchor.start,
         end: anchor.start + 1,
         keep: row => spanOfRow(row)?.start === anchor.start,

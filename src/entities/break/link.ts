@@ -1,4 +1,4 @@
-import type { CalendarRef } from '@entities/calendar/calendar-ref';
+import type { CalendarIdentity } from '@entities/calendar/calendar-identity';
 import type { OwnerCheck } from '@shared/lib/calendar/calendar';
 import type { Minute, Span } from '@shared/lib/time/minutes';
 
@@ -9,7 +9,7 @@ export interface AppEventLink extends Marker, Span {
     calendarEventId: string;
     calendarId: string;
     /** Finds the calendar again after a resync. Version 1 didn't store it. */
-    calendar?: CalendarRef;
+    calendar?: CalendarIdentity;
     createdAt: Minute;
     /** False for a link adopted from a marker. Version 1 didn't tell the two apart. */
     bookedHere?: boolean;

@@ -7,7 +7,7 @@ export type ThreeDays = [DayFrame, DayFrame, DayFrame];
 
 export const DEFAULT_BREAK_HOURS: BreakHours = { from: 8 * HOUR, to: 20 * HOUR };
 export const BREAK_HOURS_STEP = 30;
-export const SHORTEST_BREAK_HOURS = 2 * HOUR;
+const SHORTEST_BREAK_HOURS = 2 * HOUR;
 
 const AFTERNOON = { from: 15 * HOUR, to: 18.5 * HOUR, target: 16 * HOUR };
 const SHORTEST_TRAINING_WINDOW = 30;

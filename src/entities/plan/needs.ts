@@ -25,7 +25,7 @@ export interface DayToFill {
 }
 
 /** Where a break may go. */
-export interface Room {
+interface Room {
     gaps: readonly Span[];
     /** Must not be overlapped. */
     taken: readonly Span[];

@@ -2,7 +2,7 @@ import { pushTo } from '@shared/lib/collections';
 import { HOUR, lengthOf, type IsoDate, type Minute } from '@shared/lib/time/minutes';
 
 import type { DayPlan } from './plan';
-import { coverFor, scoreDay, spansOf, TOP_SCORE, uncappedScore, type ScoredSpan } from './score';
+import { coverFor, scoreDay, scoredSpansOf, TOP_SCORE, uncappedScore, type ScoredSpan } from './score';
 import { contains, intersect } from './spans';
 import { TIME_OFF_WORDS, WORKPLACE_WORDS } from './title-words';
 import type { PlanEvent } from './types';
@@ -75,7 +75,7 @@ function titleQuestions(day: DayPlan, doubtful: Map<string, TitleAnswer[]>, inpu
     // The other events are merged into a few spans, and candidates that lie under them are dropped, so each trial is short.
     const others = day.events.filter(event => !inDoubt(event) && !event.booking);
     const { covers } = scoreDay(others, day.frame);
-    const fixed = [...spansOf(covers), ...day.events.filter(event => event.booking)];
+    const fixed = [...scoredSpansOf(covers), ...day.events.filter(event => event.booking)];
     const exposed = candidates.filter(
         event => !coverFor(event.category, covers).some(span => contains(span, intersect(event, day.frame)))
     );

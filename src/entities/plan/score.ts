@@ -37,7 +37,7 @@ const COVER_NAMES: Record<Category, keyof Covers> = {
 export const coverFor = (category: Category, covers: Covers): Span[] => covers[COVER_NAMES[category]];
 
 /** A few spans that score as the events under these covers do. */
-export const spansOf = (covers: Covers): ScoredSpan[] =>
+export const scoredSpansOf = (covers: Covers): ScoredSpan[] =>
     USER_CATEGORIES.flatMap(category =>
         coverFor(category, covers).map(({ start, end }) => ({ start, end, category, booking: null }))
     );

@@ -22,7 +22,7 @@ type Decision = Pick<PlanEvent, 'category' | 'settingCalendarId'>;
 const weightRank = (category: Category): number => USER_CATEGORIES.indexOf(category as UserCategory);
 
 /** Each copy takes its own calendar's setting, and the heaviest result stands. */
-export function categoryByCalendar(event: PlanEvent, settings: UserChoices['calendarSettings']): Decision {
+function categoryByCalendar(event: PlanEvent, settings: UserChoices['calendarSettings']): Decision {
     let heaviest: Decision | undefined;
     for (const { calendarId } of event.copies) {
         const setting = settings.get(calendarId) ?? 'automatic';

@@ -5,8 +5,8 @@ import { selectHasPlan } from '@entities/agenda/plan-selectors';
 import { useGate } from '@features/subscribe/gate';
 import { IconButton } from '@shared/ui/button';
 
-import { AddSheet } from './AddSheet';
-import type { AddRequest } from './useDraftForm';
+import { AddSheet } from './add-sheet';
+import type { AddRequest } from './use-draft-form';
 
 const OpenSheetContext = createContext<((request: AddRequest) => void) | null>(null);
 

@@ -1,5 +1,5 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
-import { selectCalendarRef } from '@entities/agenda/calendar-selectors';
+import { selectCalendarIdentity } from '@entities/agenda/calendar-selectors';
 import { selectBookingReader } from '@entities/agenda/plan-selectors';
 import { put, remove } from '@entities/agenda/saved';
 import { ownerCheck, type AppEventLink } from '@entities/break/link';
@@ -9,7 +9,7 @@ import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 import { BREAK_REPEATS } from '@shared/lib/calendar/guards';
 import { changedRow, rowFor } from '@shared/lib/calendar/rows';
 import { TimeoutError } from '@shared/lib/deadline';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 
 import { findBreak, type BreakChange, type BreakState } from './break-change';
@@ -30,7 +30,7 @@ function saveLink(
 ): void {
     const { now, ...current } = agenda.store.get();
     const { ref, calendarId, start, end, kept } = state;
-    const calendar = selectCalendarRef(current, calendarId);
+    const calendar = selectCalendarIdentity(current, calendarId);
     const link = {
         ...(current.saved.links[ref] ?? { createdAt: now, bookedHere: false }),
         ...markerFields(state),
@@ -47,11 +47,11 @@ function saveLink(
 async function create(agenda: Agenda, after: BreakState): Promise<void> {
     const { ref, calendarId } = after;
     if (agenda.store.get().reading?.failedCalendarIds.includes(calendarId))
-        throw new PlainError(
+        throw new UserFacingError(
             'The calendar that breaks go to couldn’t be read, so nothing was added. Pick another in Settings.'
         );
     const event = { ...newEventFor(after, after, calendarId), ...after.text };
-    const earlier = agenda.unsureWrites.get(ref);
+    const earlier = agenda.unconfirmedWrites.get(ref);
     if (earlier?.timedOut) earlier.spareCopies++;
     try {
         const id = await agenda.services.calendar.createEvent(event);
@@ -59,7 +59,12 @@ async function create(agenda: Agenda, after: BreakState): Promise<void> {
         saveLink(agenda, after, { calendarEventId: id, bookedHere: true });
     } catch (error) {
         const timedOut = error instanceof TimeoutError || earlier?.timedOut === true;
-        agenda.unsureWrites.set(ref, { marker: after, calendarId, timedOut, spareCopies: earlier?.spareCopies ?? 0 });
+        agenda.unconfirmedWrites.set(ref, {
+            marker: after,
+            calendarId,
+            timedOut,
+            spareCopies: earlier?.spareCopies ?? 0,
+        });
         throw error;
     }
 }
@@ -67,8 +72,8 @@ async function create(agenda: Agenda, after: BreakState): Promise<void> {
 /** The rows that make up the break, as the fresh read found them. */
 function ownRows(state: AgendaState, before: BreakState): CalendarEvent[] {
     const event = findBreak(state, before);
-    if (!event?.booking?.managed) throw new PlainError(BREAK_HAS_CHANGED);
-    if (repeats(event)) throw new PlainError(BREAK_REPEATS);
+    if (!event?.booking?.managed) throw new UserFacingError(BREAK_HAS_CHANGED);
+    if (repeats(event)) throw new UserFacingError(BREAK_REPEATS);
     const bookingOf = selectBookingReader(state);
     return event.copies.filter(row => bookingOf(row)?.managed);
 }

@@ -9,7 +9,7 @@ import type { PlanEvent } from '@entities/plan/types';
 import { closesTime, isHidden } from '@entities/plan/user-choices';
 import { titleOf } from '@entities/plan/wording';
 import type { TrainingSession } from '@entities/training/sessions';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import { quote } from '@shared/lib/text';
 import { overlaps, type Minute, type Span } from '@shared/lib/time/minutes';
@@ -84,7 +84,7 @@ function changeFor(draft: Draft, state: AgendaState): BreakChange {
 
 export function requireBreak(state: AgendaState, wanted: Pick<BreakState, 'ref' | 'start'>): PlanEvent {
     const event = findBreak(state, wanted);
-    if (!event) throw new PlainError(BREAK_HAS_CHANGED);
+    if (!event) throw new UserFacingError(BREAK_HAS_CHANGED);
     return event;
 }
 
@@ -118,7 +118,7 @@ export async function saveDraft(agenda: Agenda, draft: Draft, knownClash: string
     return { changes };
 }
 
-export const ANY_TIME: Span = { start: -Infinity, end: Infinity };
+const ANY_TIME: Span = { start: -Infinity, end: Infinity };
 
 /** Without a plan of every chosen calendar, a free slot would be a guess. */
 export const selectKnowsFreeSlots = (state: AgendaState): boolean =>
@@ -126,9 +126,9 @@ export const selectKnowsFreeSlots = (state: AgendaState): boolean =>
 
 export function requireFreeSlot(state: AgendaState, minutes: number, notBefore?: Minute): Span {
     if (!selectKnowsFreeSlots(state))
-        throw new PlainError('Not all of your calendars can be read, so pick a time yourself.');
+        throw new UserFacingError('Not all of your calendars can be read, so pick a time yourself.');
     const start = nextFreeStart(state, minutes, notBefore);
-    if (start === undefined) throw new PlainError('There is no free slot in the next three days.');
+    if (start === undefined) throw new UserFacingError('There is no free slot in the next three days.');
     return { start, end: start + minutes };
 }
 

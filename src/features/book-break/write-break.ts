@@ -1,4 +1,4 @@
-import { tick, type Agenda, type AgendaState, type UnsureWrite } from '@entities/agenda/agenda';
+import { readClock, type Agenda, type AgendaState, type UnconfirmedWrite } from '@entities/agenda/agenda';
 import type { Recheck } from '@entities/agenda/attendance';
 import { selectWritable, selectWriteCalendar } from '@entities/agenda/calendar-selectors';
 import { readCalendar } from '@entities/agenda/read-calendar';
@@ -8,7 +8,7 @@ import type { Marker } from '@entities/break/marker';
 import { spanOfRow } from '@entities/plan/events';
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
 import { TimeoutError } from '@shared/lib/deadline';
-import { messageOf, PlainError } from '@shared/lib/errors';
+import { messageOf, UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import { overlaps, type Span } from '@shared/lib/time/minutes';
 
@@ -32,16 +32,16 @@ export function selectWriteObstacle(state: AgendaState): string | null {
 export function requireWriteCalendar(state: AgendaState): CalendarSource {
     const calendar = selectWriteCalendar(state);
     if (!calendar)
-        throw new PlainError(selectWriteObstacle(state) ?? 'Pick a Default Write Calendar in Settings first.');
+        throw new UserFacingError(selectWriteObstacle(state) ?? 'Pick a Default Write Calendar in Settings first.');
     return calendar;
 }
 
 /** A second try at a write that timed out takes the same ref, so that a late first one is known for its double. */
 export function refFor(agenda: Agenda, { needId, sessionId }: Pick<Marker, 'needId' | 'sessionId'>): string {
     const { links } = agenda.store.get().saved;
-    const isSame = ({ marker, timedOut }: UnsureWrite): boolean =>
+    const isSame = ({ marker, timedOut }: UnconfirmedWrite): boolean =>
         timedOut && marker.needId === needId && marker.sessionId === sessionId && !links[marker.ref];
-    return [...agenda.unsureWrites.values()].find(isSame)?.marker.ref ?? agenda.services.newId();
+    return [...agenda.unconfirmedWrites.values()].find(isSame)?.marker.ref ?? agenda.services.newId();
 }
 
 export interface WriteOutcome {
@@ -85,10 +85,10 @@ export function writeBreaks(
     decide: (state: AgendaState) => BreakChange[]
 ): Promise<WriteOutcome> {
     agenda.waitingWrites++;
-    return agenda.calendarTurn(async () => {
+    return agenda.calendarQueue(async () => {
         agenda.waitingWrites--;
         await readCalendar(agenda, declinedOver(slots));
-        tick(agenda);
+        readClock(agenda);
         const changes = decide(agenda.store.get());
         if (changes.length === 0) return { done: [], failed: [] };
         const errors = await applyAll(agenda, changes);
@@ -115,7 +115,7 @@ export function writeBreaks(
 export function requireDone({ done, failed }: WriteOutcome): BreakChange[] {
     if (!failed[0]) return done;
     const { error } = failed[0];
-    throw error instanceof TimeoutError ? new PlainError(WRITE_UNANSWERED, { cause: error }) : error;
+    throw error instanceof TimeoutError ? new UserFacingError(WRITE_UNANSWERED, { cause: error }) : error;
 }
 
 /** Safe to try again: what has already been undone is left alone. */

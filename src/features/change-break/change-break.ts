@@ -4,7 +4,7 @@ import type { PlanEvent } from '@entities/plan/types';
 import { findBreak, moveOf, stateOfBreak } from '@features/book-break/break-change';
 import { requireBreak, requireFreeSlot } from '@features/book-break/draft';
 import { writeBreaks, type WriteOutcome } from '@features/book-break/write-break';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { lengthOf, type Minute } from '@shared/lib/time/minutes';
 
 const metNeedIds = (state: AgendaState, event: PlanEvent): string[] =>
@@ -36,7 +36,8 @@ export function moveToFreeSlot(agenda: Agenda, shown: PlanEvent, start: Minute):
     return writeBreaks(agenda, [{ start, end: start + lengthOf(shown) }], state => {
         const event = requireBreak(state, stateOfBreak(shown));
         const slot = requireFreeSlot(state, lengthOf(event), event.start);
-        if (slot.start !== start) throw new PlainError('That time has just been taken, so the break wasn’t moved.');
+        if (slot.start !== start)
+            throw new UserFacingError('That time has just been taken, so the break wasn’t moved.');
         return [moveOf(event, slot)];
     });
 }

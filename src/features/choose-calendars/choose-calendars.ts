@@ -1,15 +1,15 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
 import {
-    selectCalendarRef,
+    selectCalendarIdentity,
     selectCalendars,
     selectChosenIds,
-    selectLiveRefs,
+    selectLiveIdentities,
     selectWritable,
 } from '@entities/agenda/calendar-selectors';
 import { editLocally, type LocalEdit } from '@entities/agenda/local-edit';
 import { refresh, refreshChanges } from '@entities/agenda/refresh';
 import { put, type Change } from '@entities/agenda/saved';
-import { candidatesFor, labelOf, resolveRefs, type CalendarRef } from '@entities/calendar/calendar-ref';
+import { candidatesFor, labelOf, matchCalendars, type CalendarIdentity } from '@entities/calendar/calendar-identity';
 import type { CategoryChoice } from '@entities/plan/types';
 import type { CalendarAccess, CalendarSource } from '@shared/lib/calendar/calendar';
 import { logFailure } from '@shared/lib/log';
@@ -21,16 +21,16 @@ export async function askForAccess(agenda: Agenda): Promise<CalendarAccess> {
 }
 
 /** A choice about a calendar replaces the one before, and any that might have meant it or its namesake. */
-function withoutChoicesAbout<Ref extends CalendarRef>(
-    refs: Ref[] = [],
+function withoutChoicesAbout<Identity extends CalendarIdentity>(
+    identities: Identity[] = [],
     calendarIds: string[],
-    live: CalendarRef[]
-): Ref[] {
-    const matches = resolveRefs(refs, live);
-    return refs.filter((ref, index) => {
+    live: CalendarIdentity[]
+): Identity[] {
+    const matches = matchCalendars(identities, live);
+    return identities.filter((identity, index) => {
         const match = matches[index];
-        return !(match ? [match] : candidatesFor(ref, live).filter(other => !matches.includes(other))).some(({ id }) =>
-            calendarIds.includes(id)
+        return !(match ? [match] : candidatesFor(identity, live).filter(other => !matches.includes(other))).some(
+            ({ id }) => calendarIds.includes(id)
         );
     });
 }
@@ -39,13 +39,13 @@ export async function chooseCalendars(agenda: Agenda, calendars: CalendarSource[
     const state = agenda.store.get();
     const ids = calendars.map(({ id }) => id);
     const added = calendars.flatMap(calendar => {
-        const ref = selectCalendarRef(state, calendar.id);
-        return chosen && ref ? { ...ref, label: labelOf(calendar) } : [];
+        const identity = selectCalendarIdentity(state, calendar.id);
+        return chosen && identity ? { ...identity, label: labelOf(calendar) } : [];
     });
     await agenda.save(saved =>
         put('settings', {
             selectedCalendars: [
-                ...withoutChoicesAbout(saved.settings.selectedCalendars, ids, selectLiveRefs(state)),
+                ...withoutChoicesAbout(saved.settings.selectedCalendars, ids, selectLiveIdentities(state)),
                 ...added,
             ],
         })(saved)
@@ -81,21 +81,23 @@ export function watchFirstAccess(agenda: Agenda): () => void {
 }
 
 export async function chooseWriteCalendar(agenda: Agenda, { id }: CalendarSource): Promise<void> {
-    await agenda.save(put('settings', { defaultWriteCalendar: selectCalendarRef(agenda.store.get(), id) ?? null }));
+    await agenda.save(
+        put('settings', { defaultWriteCalendar: selectCalendarIdentity(agenda.store.get(), id) ?? null })
+    );
     await refreshChanges(agenda);
 }
 
 export function calendarSettingChange(state: AgendaState, calendarId: string, category: CategoryChoice): Change {
-    const ref = selectCalendarRef(state, calendarId);
+    const identity = selectCalendarIdentity(state, calendarId);
     return saved => {
-        const others = withoutChoicesAbout(saved.settings.calendarSettings, [calendarId], selectLiveRefs(state));
-        return ref ? put('settings', { calendarSettings: [...others, { ...ref, category }] })(saved) : saved;
+        const others = withoutChoicesAbout(saved.settings.calendarSettings, [calendarId], selectLiveIdentities(state));
+        return identity ? put('settings', { calendarSettings: [...others, { ...identity, category }] })(saved) : saved;
     };
 }
 
 /** Stops waiting for a calendar that is gone for good. */
-export function forgetCalendar(agenda: Agenda, { id, titleHash }: CalendarRef): LocalEdit {
-    const isOther = (ref: CalendarRef): boolean => ref.id !== id || ref.titleHash !== titleHash;
+export function forgetCalendar(agenda: Agenda, { id, titleHash }: CalendarIdentity): LocalEdit {
+    const isOther = (identity: CalendarIdentity): boolean => identity.id !== id || identity.titleHash !== titleHash;
     const change: Change = saved =>
         put('settings', { selectedCalendars: saved.settings.selectedCalendars?.filter(isOther) ?? [] })(saved);
     return editLocally(agenda, change, () => 'Calendar forgotten.');

@@ -19,11 +19,11 @@ export interface Player {
 export function createPlayer(
     session: TrainingSession,
     { clock, newId }: Pick<Services, 'clock' | 'newId'>,
-    record: (run: SessionRun) => void
+    record: (sessionRun: SessionRun) => void
 ): Player {
     const state = createStore<PlayerState>({ seconds: 0, paused: false });
     const total = totalSeconds(session);
-    const run = { id: newId(), sessionId: session.id, startedAt: toMinute(clock.now()) };
+    const sessionRun = { id: newId(), sessionId: session.id, startedAt: toMinute(clock.now()) };
     let bankedMs = 0;
     let playing: { since: number; timer?: ReturnType<typeof setTimeout> } | undefined;
 
@@ -37,7 +37,7 @@ export function createPlayer(
         playing = undefined;
         const seconds = Math.min(total, Math.floor(bankedMs / 1000));
         state.set({ seconds, paused: true });
-        record({ ...run, completed: seconds === total, secondsDone: seconds });
+        record({ ...sessionRun, completed: seconds === total, secondsDone: seconds });
     }
 
     function advance(): void {

@@ -1,7 +1,7 @@
-import { tick, type Agenda } from '@entities/agenda/agenda';
+import { readClock, type Agenda } from '@entities/agenda/agenda';
 import { put } from '@entities/agenda/saved';
 import { TimeoutError } from '@shared/lib/deadline';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import type { Reminder } from '@shared/lib/notifier/notifier';
 import { watchFor } from '@shared/lib/store';
@@ -38,7 +38,7 @@ async function matchReminders(agenda: Agenda, renewAll: boolean): Promise<string
     const isAllowed = await notifier.hasPermission();
     agenda.store.set({ canNotify: isAllowed });
     const scheduled = await notifier.scheduled();
-    const now = tick(agenda);
+    const now = readClock(agenda);
     const state = agenda.store.get();
     const { remindersOn } = state.saved.settings;
     const wanted = remindersOn ? selectWantedReminders(state) : [];
@@ -57,7 +57,7 @@ async function matchReminders(agenda: Agenda, renewAll: boolean): Promise<string
 
 /** Makes the scheduled reminders match the breaks. It never rejects: a failure goes into the state. */
 export function syncReminders(agenda: Agenda, { renewAll = false } = {}): Promise<void> {
-    return agenda.reminderTurn(async () => {
+    return agenda.reminderQueue(async () => {
         const reminderProblem = await matchReminders(agenda, renewAll).catch((error: unknown) => {
             logFailure('Checking reminders')(error);
             return agenda.store.get().saved.settings.remindersOn ? 'Your reminders couldn’t be checked.' : null;
@@ -82,7 +82,9 @@ export function watchReminders(agenda: Agenda): () => void {
 export async function switchReminders(agenda: Agenda, remindersOn: boolean): Promise<void> {
     if (remindersOn && !(await agenda.services.notifier.requestPermission())) {
         agenda.store.set({ canNotify: false });
-        throw new PlainError(NOTIFICATIONS_OFF, { until: watchFor(agenda.store, state => state.canNotify === true) });
+        throw new UserFacingError(NOTIFICATIONS_OFF, {
+            until: watchFor(agenda.store, state => state.canNotify === true),
+        });
     }
     await agenda.save(put('settings', { remindersOn }));
     await syncReminders(agenda);

@@ -4,9 +4,9 @@ import { syncReminders } from '@features/reminders/reminders';
 
 /** Forgets everything but the subscription. The calendar is left alone. */
 export async function resetLocalData(agenda: Agenda): Promise<void> {
-    await agenda.calendarTurn(async () => {
+    await agenda.calendarQueue(async () => {
         await agenda.save(({ entitlement }) => ({ ...NOTHING_SAVED, entitlement }));
-        agenda.unsureWrites.clear();
+        agenda.unconfirmedWrites.clear();
         agenda.store.set({ setAside: [] });
     });
     await syncReminders(agenda);

@@ -1,5 +1,5 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
-import { calendarTitles, selectCalendarRef } from '@entities/agenda/calendar-selectors';
+import { calendarTitles, selectCalendarIdentity } from '@entities/agenda/calendar-selectors';
 import { selectEvents, selectFrames } from '@entities/agenda/plan-selectors';
 import { rowsAtAnchor } from '@entities/agenda/update-selections';
 import { indexEvents } from '@entities/plan/event-index';
@@ -55,7 +55,7 @@ export function listSelections<Entry extends Selection>(
 async function lookUp(agenda: Agenda, selection: Selection): Promise<PlanEvent | undefined> {
     const state = agenda.store.get();
     const anchor =
-        selection.anchors.find(({ calendarId }) => selectCalendarRef(state, calendarId)) ?? selection.anchors[0]!;
+        selection.anchors.find(({ calendarId }) => selectCalendarIdentity(state, calendarId)) ?? selection.anchors[0]!;
     const among = (rows: CalendarEvent[]): PlanEvent | undefined =>
         selectedEvents(selection, indexEvents(prepareEvents(rows).events))[0];
     const atItsTime = among(await rowsAtAnchor(agenda, anchor, state));

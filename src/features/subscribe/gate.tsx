@@ -1,31 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 
-import { tick } from '@entities/agenda/agenda';
+import { readClock } from '@entities/agenda/agenda';
 import { useAgenda, useAgendaState } from '@entities/agenda/agenda-context';
-import { selectIsPro, selectIsUnconfirmed } from '@entities/entitlement/entitlement';
 import { canUse, type Feature } from '@entities/entitlement/access';
+import { selectIsPro, selectIsUnconfirmed } from '@entities/entitlement/entitlement';
 import { createStore, type Store } from '@shared/lib/store';
 import { Button } from '@shared/ui/button';
 import { MessageCard } from '@shared/ui/message-card';
 import { Page } from '@shared/ui/screen';
 
-import { UnconfirmedCard } from './UnconfirmedCard';
+import { UnconfirmedCard } from './unconfirmed-card';
 
-type Detour = Store<{ resume: (() => void) | null }>;
+type GatedAction = Store<{ resume: (() => void) | null }>;
 
-const DetourContext = createContext<Detour | null>(null);
+const GatedActionContext = createContext<GatedAction | null>(null);
 
 /** Remembers where the user was going when the Paywall opened. */
-export function DetourProvider({ children }: { children: ReactNode }): ReactNode {
-    const [detour] = useState<Detour>(() => createStore({ resume: null }));
-    return <DetourContext value={detour}>{children}</DetourContext>;
+export function GatedActionProvider({ children }: { children: ReactNode }): ReactNode {
+    const [gatedAction] = useState<GatedAction>(() => createStore({ resume: null }));
+    return <GatedActionContext value={gatedAction}>{children}</GatedActionContext>;
 }
 
-export function useDetour(): Detour {
-    const detour = useContext(DetourContext);
-    if (!detour) throw new Error('useDetour needs a DetourProvider above it');
-    return detour;
+export function useGatedAction(): GatedAction {
+    const gatedAction = useContext(GatedActionContext);
+    if (!gatedAction) throw new Error('useGatedAction needs a GatedActionProvider above it');
+    return gatedAction;
 }
 
 export type Gate = (feature: Feature, proceed?: () => void) => void;
@@ -33,16 +33,16 @@ export type Gate = (feature: Feature, proceed?: () => void) => void;
 /** Proceeds if the feature is open to this user; otherwise opens the Paywall, and proceeds once they subscribe. */
 export function useGate(): Gate {
     const agenda = useAgenda();
-    const detour = useDetour();
+    const gatedAction = useGatedAction();
     const navigation = useNavigation();
     return useCallback(
         (feature, proceed) => {
-            tick(agenda);
+            readClock(agenda);
             if (canUse(feature, selectIsPro(agenda.store.get()))) return proceed?.();
-            detour.set({ resume: proceed ?? null });
+            gatedAction.set({ resume: proceed ?? null });
             navigation.navigate('Paywall');
         },
-        [agenda, detour, navigation]
+        [agenda, gatedAction, navigation]
     );
 }
 

@@ -1,8 +1,8 @@
-import { tick, type Agenda } from '@entities/agenda/agenda';
+import { readClock, type Agenda } from '@entities/agenda/agenda';
 import { put } from '@entities/agenda/saved';
 import { selectIsPro } from '@entities/entitlement/entitlement';
 import { PurchasesRestrictedError, type Entitlement, type PurchaseOutcome } from '@shared/lib/billing/billing';
-import { messageOf, PlainError } from '@shared/lib/errors';
+import { messageOf, UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import { watchFor, type Watch } from '@shared/lib/store';
 
@@ -14,8 +14,15 @@ const PURCHASE_FAILED =
 const NOT_SAVED =
     'Your purchase went through, but couldn’t be saved on this phone. Free some storage, then tap Restore.';
 
+export const STORE_OUTCOMES = {
+    purchased: 'Pro is unlocked.',
+    restored: 'Pro is restored.',
+    pending: 'Your purchase is waiting for approval. Pro unlocks once the store confirms it.',
+    unsettled: 'You already have a subscription that is waiting for payment or on hold. Open the store to settle it.',
+};
+
 function remember(agenda: Agenda, entitlement: Entitlement): Promise<void> {
-    const now = tick(agenda);
+    const now = readClock(agenda);
     agenda.store.set({ billingObstacle: null, billingAnswerCount: agenda.store.get().billingAnswerCount + 1 });
     return agenda.save(put('entitlement', { cached: { ...entitlement, checkedAt: now, seenAt: now } }));
 }
@@ -23,13 +30,13 @@ function remember(agenda: Agenda, entitlement: Entitlement): Promise<void> {
 const failWith =
     (message: string, until: Watch) =>
     (cause: unknown): never => {
-        throw new PlainError(messageOf(cause, message), { cause, until });
+        throw new UserFacingError(messageOf(cause, message), { cause, until });
     };
 
 /** If the store can't be reached, the last answer stands and keeps ageing. */
 export async function checkEntitlement(agenda: Agenda): Promise<void> {
     try {
-        await agenda.storeTurn(async () => remember(agenda, await agenda.services.billing.getEntitlement()));
+        await agenda.billingQueue(async () => remember(agenda, await agenda.services.billing.getEntitlement()));
     } catch (error) {
         logFailure('Checking the subscription')(error);
         agenda.store.set({ billingObstacle: error instanceof PurchasesRestrictedError ? error.message : null });
@@ -39,11 +46,12 @@ export async function checkEntitlement(agenda: Agenda): Promise<void> {
 /** Unlocks Pro when a pending purchase goes through. Returns a function that stops watching. */
 export const watchLatePurchases = (agenda: Agenda): (() => void) =>
     agenda.services.billing.onLatePurchase(
-        entitlement => void agenda.storeTurn(() => remember(agenda, entitlement)).catch(logFailure('Saving a purchase'))
+        entitlement =>
+            void agenda.billingQueue(() => remember(agenda, entitlement)).catch(logFailure('Saving a purchase'))
     );
 
 /** Records how far the clock has got, so that setting it back is noticed. */
-export async function markClock(agenda: Agenda): Promise<void> {
+export async function recordLatestTime(agenda: Agenda): Promise<void> {
     const {
         now,
         saved: { entitlement },
@@ -60,13 +68,13 @@ export async function markClock(agenda: Agenda): Promise<void> {
 }
 
 export function subscribe(agenda: Agenda, offerId: string): Promise<PurchaseOutcome['status']> {
-    return agenda.storeTurn(async () => {
+    return agenda.billingQueue(async () => {
         const outcome = await agenda.services.billing
             .purchase(offerId)
             .catch(failWith(PURCHASE_FAILED, watchFor(agenda.store, selectIsPro)));
         if (outcome.status === 'purchased')
             await remember(agenda, outcome.entitlement).catch((cause: unknown) =>
-                Promise.reject(new PlainError(NOT_SAVED, { cause }))
+                Promise.reject(new UserFacingError(NOT_SAVED, { cause }))
             );
         return outcome.status;
     });
@@ -74,7 +82,7 @@ export function subscribe(agenda: Agenda, offerId: string): Promise<PurchaseOutc
 
 /** Rejects, with a message for the user, if Pro wasn't found. */
 export function restorePurchases(agenda: Agenda): Promise<'restored' | 'cancelled'> {
-    return agenda.storeTurn(async () => {
+    return agenda.billingQueue(async () => {
         const { billingAnswerCount } = agenda.store.get();
         const billingAnswers = watchFor(agenda.store, state => state.billingAnswerCount > billingAnswerCount);
         const entitlement = await agenda.services.billing
@@ -83,7 +91,7 @@ export function restorePurchases(agenda: Agenda): Promise<'restored' | 'cancelle
         if (!entitlement) return 'cancelled';
         await remember(agenda, entitlement);
         if (entitlement.isPro) return 'restored';
-        throw new PlainError('No subscription was found for this store account.', {
+        throw new UserFacingError('No subscription was found for this store account.', {
             until: watchFor(agenda.store, selectIsPro),
         });
     });

@@ -1,7 +1,7 @@
 import type { Watch } from './store';
 
 /** An error whose message is written for the user. */
-export class PlainError extends Error {
+export class UserFacingError extends Error {
     /** Reports when the message has stopped being true. */
     readonly until: Watch | undefined;
 
@@ -12,7 +12,7 @@ export class PlainError extends Error {
 }
 
 export const messageOf = (error: unknown, otherwise = 'That didn’t work. Try again.'): string =>
-    error instanceof PlainError ? error.message : otherwise;
+    error instanceof UserFacingError ? error.message : otherwise;
 
 /** The `code` that Expo's native modules put on their errors. */
 export const codeOf = (error: unknown): unknown => (error as { code?: unknown } | null)?.code;

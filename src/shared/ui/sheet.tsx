@@ -8,7 +8,7 @@ import { layout } from './layout';
 import { Page } from './screen';
 import { Text } from './text';
 import { PHONE_WIDTH, RADIUS, SPACE, TOUCH_TARGET, usePalette } from './theme';
-import { useTapGuard } from './useTapGuard';
+import { useTapGuard } from './use-tap-guard';
 
 export const ScrollSheetContext = createContext<((y: number) => void) | null>(null);
 

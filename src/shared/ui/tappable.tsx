@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { pulse } from '../lib/haptics';
 import { PRESS_SPRING, TOUCH_TARGET } from './theme';
-import { useTapGuard } from './useTapGuard';
+import { useTapGuard } from './use-tap-guard';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 const TARGET = { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET };

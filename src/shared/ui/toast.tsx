@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { messageOf, PlainError } from '../lib/errors';
+import { messageOf, UserFacingError } from '../lib/errors';
 import { logFailure } from '../lib/log';
 import type { Watch } from '../lib/store';
 import { Button, IconButton } from './button';
@@ -27,7 +27,7 @@ export interface Toast {
 export const errorToast = (error: unknown, otherwise?: string): Toast => ({
     message: messageOf(error, otherwise),
     isError: true,
-    until: error instanceof PlainError ? error.until : undefined,
+    until: error instanceof UserFacingError ? error.until : undefined,
 });
 
 type ShowToast = (toast: Toast | null) => void;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 
-import { Root } from '@app/Root';
+import { Root } from '@app/root';
 import { INSIGHTS } from '@entities/insight/insights';
 
 import { install } from '../../support/agenda';

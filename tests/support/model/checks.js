@@ -58,7 +58,7 @@ function checkReminders(window, counted) {
 /** Holds the app against the calendar after a read in which nothing failed. */
 export async function checkAfterGoodRead(world) {
     const { agenda } = world;
-    await agenda.reminderTurn(async () => undefined);
+    await agenda.reminderQueue(async () => undefined);
     const state = agenda.store.get();
     if (!state.reading) return;
     const window = { start: state.reading.start * MINUTE, end: state.reading.end * MINUTE };

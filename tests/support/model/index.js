@@ -1,5 +1,5 @@
 import { switchReminders } from '@features/reminders/reminders';
-import { PlainError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 
 import { choose, install, withTimePassing } from '../agenda';
 import { bridge, calendarApp } from '../device';
@@ -47,7 +47,7 @@ export async function takeStep(world, { action, a, b, fault }) {
     const work = Promise.resolve(IN_APP[action](world, a, b));
     await (fault || action === 'refreshWithoutAttendees' ? withTimePassing(work) : work).catch(error => {
         // Only messages written for the user may come out.
-        if (!(error instanceof PlainError) && error.code !== 'ERR_INJECTED') throw error;
+        if (!(error instanceof UserFacingError) && error.code !== 'ERR_INJECTED') throw error;
     });
     bridge.fault = null;
     bridge.landLateCalls();

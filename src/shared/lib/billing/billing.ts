@@ -1,4 +1,4 @@
-import { PlainError } from '../errors';
+import { UserFacingError } from '../errors';
 
 export interface Offer {
     id: string;
@@ -18,7 +18,7 @@ export interface Entitlement {
 export type PurchaseOutcome =
     { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' | 'unsettled' };
 
-export class PurchasesRestrictedError extends PlainError {
+export class PurchasesRestrictedError extends UserFacingError {
     constructor() {
         super(
             'Purchases are restricted on this phone, so the store won’t answer. Check Screen Time, or ask whoever manages it.'

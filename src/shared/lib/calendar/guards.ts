@@ -1,4 +1,4 @@
-import { PlainError } from '../errors';
+import { UserFacingError } from '../errors';
 import { quote } from '../text';
 import { DAY, MINUTE_MS } from '../time/minutes';
 import type { CalendarEvent, CalendarSource, EventQuery, OwnerCheck } from './calendar';
@@ -22,19 +22,19 @@ export function refuseTooMany(rows: CalendarEvent[], query: EventQuery, calendar
     const [largest] = calendars()
         .map(({ id, title }) => ({ title, count: events.filter(event => event.calendarId === id).length }))
         .sort((a, b) => b.count - a.count);
-    throw new PlainError(
+    throw new UserFacingError(
         `These three days hold more than 20,000 events, which is the limit. The largest calendar is ${quote(largest?.title ?? '')}: switch it off under Calendars, and write breaks to another.`
     );
 }
 
 export function refuseUnwritable(calendar: CalendarSource | undefined): void {
-    if (!calendar?.allowsWrite) throw new PlainError('That calendar doesn’t accept new events.');
+    if (!calendar?.allowsWrite) throw new UserFacingError('That calendar doesn’t accept new events.');
 }
 
 export const BREAK_REPEATS = 'This break repeats, so it can only be changed in your calendar app.';
 
 export function refuseForeign(event: CalendarEvent | null, isOwn: OwnerCheck): asserts event is CalendarEvent {
-    if (!event) throw new PlainError('That break is no longer in your calendar.');
-    if (!isOwn(event)) throw new PlainError('That event has been edited, so it was left in your calendar.');
-    if (event.seriesId !== null) throw new PlainError(BREAK_REPEATS);
+    if (!event) throw new UserFacingError('That break is no longer in your calendar.');
+    if (!isOwn(event)) throw new UserFacingError('That event has been edited, so it was left in your calendar.');
+    if (event.seriesId !== null) throw new UserFacingError(BREAK_REPEATS);
 }

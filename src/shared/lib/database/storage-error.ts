@@ -1,4 +1,4 @@
-import { PlainError } from '../errors';
+import { UserFacingError } from '../errors';
 
 const MESSAGES = {
     full: 'This phone is out of storage. Free some space and try again.',
@@ -10,7 +10,7 @@ const MESSAGES = {
 
 type StorageProblem = keyof typeof MESSAGES;
 
-export class StorageError extends PlainError {
+export class StorageError extends UserFacingError {
     readonly problem: StorageProblem;
 
     constructor(problem: StorageProblem, cause?: unknown) {

@@ -8,7 +8,7 @@ export type Save<Shape> = (change: (saved: Shape) => Shape) => Promise<void>;
  * if the write fails, that change alone is taken back and the promise rejects.
  */
 export function createWriteQueue<Shape>(database: Database<Shape>, show: (saved: Shape) => void): Save<Shape> {
-    const inTurn = createQueue();
+    const queue = createQueue();
     const waiting = new Set<(saved: Shape) => Shape>();
     let written = database.contents;
 
@@ -21,7 +21,7 @@ export function createWriteQueue<Shape>(database: Database<Shape>, show: (saved:
             (last = last?.before === before ? last : { before, after: change(before) }).after;
         waiting.add(apply);
         showAll();
-        return inTurn(async () => {
+        return queue(async () => {
             try {
                 const after = apply(written);
                 await database.write(written, after);

@@ -1,1 +1,0 @@
-export { Preview as Root } from './preview/Preview';
