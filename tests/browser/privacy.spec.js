@@ -21,7 +21,7 @@ test('the whole journey asks only for the app’s own files, logs no error and s
     expect(errors).toEqual([]);
     const stored = (await storedText(page)).toLowerCase();
     expect(stored).toContain('titlehash');
-    expect(stored).toContain('calendareventid');
+    for (const field of ['calendareventid', 'correctedat', 'answeredat']) expect(stored).toContain(field);
     const names = [...(await calendarTitles(page)), 'Exchange', 'iCloud', 'Team holidays'];
     expect(names.filter(name => stored.includes(name.toLowerCase()))).toEqual([]);
 });

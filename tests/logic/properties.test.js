@@ -71,6 +71,17 @@ describe.each([
         }
     });
 
+    always('every event can be hidden at once', rows => {
+        const events = [...new Set(planOf(rows).flatMap(day => day.events))];
+        // Hides of events long gone, so that the search outgrows its first, short form.
+        const past = Array.from({ length: 40 }, (_, start) =>
+            hideOf({ ...events[0], start, end: start, copies: [rowAt('Old', { start, end: start })] })
+        );
+        expect(
+            planOf(rows, { hides: [...past, ...events.map(event => hideOf(event))] }).flatMap(day => day.events)
+        ).toEqual([]);
+    });
+
     always('accepting all leaves none', rows => {
         expect(suggestionsOf(planOf([...rows, ...suggestionsOf(planOf(rows)).map(bookedRow)]))).toEqual([]);
     });

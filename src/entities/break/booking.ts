@@ -25,6 +25,8 @@ export function bookingReader(
         const managed =
             row.calendarId === writeCalendarId ||
             (wasBookedHere(link, chosenIds) && link?.calendarId === row.calendarId);
-        return managed || chosenIds.includes(row.calendarId) ? { ...marker, managed, kept: link?.kept ?? false } : null;
+        return managed || chosenIds.includes(row.calendarId)
+            ? Object.assign(marker, { managed, kept: link?.kept ?? false })
+            : null;
     };
 }

@@ -69,7 +69,7 @@ export const markerFields = ({ ref, type, loadTag, sessionId, needId }: Marker):
 
 export type MarkerReader = (event: CalendarEvent) => Marker | null;
 
-const SYMBOL_FIRST = new RegExp(`^\\s*([${Object.values(TAG_SYMBOLS).join('')}])`);
+const SYMBOL_CODES = Object.values(TAG_SYMBOLS).map(symbol => symbol.charCodeAt(0));
 
 /**
  * Recognises a break by its notes, or by its link where the notes were spoiled.
@@ -78,10 +78,10 @@ const SYMBOL_FIRST = new RegExp(`^\\s*([${Object.values(TAG_SYMBOLS).join('')}])
 export function markerReader(links: readonly PlacedMarker[]): MarkerReader {
     const linksById = new Map(links.map(link => [link.calendarEventId, link]));
     return event => {
-        const symbol = SYMBOL_FIRST.exec(event.title)?.[1];
-        if (!symbol) return null;
+        const title = event.title.trimStart();
+        if (!SYMBOL_CODES.includes(title.charCodeAt(0))) return null;
         const link = linksById.get(event.id);
         const marker = parseMarker(event.notes) ?? (link?.calendarId === event.calendarId ? markerFields(link) : null);
-        return marker && TAG_SYMBOLS[marker.loadTag] === symbol ? marker : null;
+        return marker && title.startsWith(TAG_SYMBOLS[marker.loadTag]) ? marker : null;
     };
 }

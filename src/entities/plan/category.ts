@@ -6,20 +6,22 @@ import type { Category, PlanEvent } from './types';
 
 const MEETING_ATTENDEES = 2;
 
-type Verdict = Pick<PlanEvent, 'category' | 'keyword'>;
-
-const withoutKeyword = (category: Category): Verdict => ({ category, keyword: null });
+const withoutNegations = (normalizedTitle: string): string => normalizedTitle.replace(NEGATIONS, '|');
 
 /** The spec's rules, before the user's own choices. */
-export function categorize({ normalizedTitle, attendees, booking }: PlanEvent): Verdict {
-    if (booking) return withoutKeyword(booking.loadTag === 'recovery' ? 'recovery' : 'admin');
-    if (attendees >= MEETING_ATTENDEES) return withoutKeyword('meeting');
-    if (!ANY_KEYWORD.test(normalizedTitle)) return withoutKeyword('admin');
-    const words = normalizedTitle.replace(NEGATIONS, '|');
-    const meeting = MEETING_WORDS.exec(words);
-    if (meeting) return { category: 'meeting', keyword: meeting[0] };
-    const focus = FOCUS_WORDS.exec(words);
-    return focus ? { category: 'focus', keyword: focus[0] } : withoutKeyword('admin');
+export function categorize({ normalizedTitle, attendees, booking }: PlanEvent): Category {
+    if (booking) return booking.loadTag === 'recovery' ? 'recovery' : 'admin';
+    if (attendees >= MEETING_ATTENDEES) return 'meeting';
+    if (!ANY_KEYWORD.test(normalizedTitle)) return 'admin';
+    const words = withoutNegations(normalizedTitle);
+    if (MEETING_WORDS.test(words)) return 'meeting';
+    return FOCUS_WORDS.test(words) ? 'focus' : 'admin';
+}
+
+/** The word in the title that decided the automatic category, if one did. */
+export function keywordOf({ normalizedTitle, attendees, automaticCategory }: PlanEvent): string | undefined {
+    if (attendees >= MEETING_ATTENDEES) return undefined;
+    return (automaticCategory === 'meeting' ? MEETING_WORDS : FOCUS_WORDS).exec(withoutNegations(normalizedTitle))?.[0];
 }
 
 export function loadTagOf(event: PlanEvent): LoadTag {

@@ -42,7 +42,9 @@ function hasIdentity(anchor: EventAnchor, occurrence: Occurrence): boolean {
 export function locate(anchor: EventAnchor, index: EventIndex, salt: string): Occurrence | undefined {
     const titled = ({ event }: Occurrence): boolean => hasTitle(anchor, event, salt);
     const atHome = ({ row }: Occurrence): boolean => row.calendarId === anchor.calendarId;
-    const namesakes = [anchor.eventId, anchor.seriesId ?? []].flat().flatMap(id => index.withId(id));
+    const namesakes = index
+        .withId(anchor.eventId)
+        .concat(anchor.seriesId === null ? [] : index.withId(anchor.seriesId));
     const sameIds = namesakes.filter(occurrence => hasIdentity(anchor, occurrence));
     const twins = index.at(anchor.start).filter(occurrence => hasTime(anchor, occurrence.event) && titled(occurrence));
     // iOS may give an edited occurrence a new id, but it keeps its original slot.

@@ -1,8 +1,8 @@
 import { memoizeOne } from 'memoize-one';
 
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
-import { pushTo } from '@shared/lib/collections';
-import { hashText } from '@shared/lib/hash';
+import { lookupOf, onceForEach } from '@shared/lib/collections';
+import { hashText, recallText } from '@shared/lib/hash';
 import { toMinute, type Minute } from '@shared/lib/time/minutes';
 
 import type { PlanEvent } from './types';
@@ -24,30 +24,47 @@ export interface EventIndex {
 export const slotOf = ({ event, row }: Occurrence): Minute =>
     row.originalStart ? toMinute(Date.parse(row.originalStart)) : event.start;
 
-export const indexEvents = memoizeOne((events: readonly PlanEvent[]): EventIndex => {
-    const bySlot = new Map<Minute, Occurrence[]>();
-    const byId = new Map<string, Occurrence[]>();
-    const titlesBySalt = new Map<string, Map<string, PlanEvent[]>>();
-    for (const event of events) {
-        for (const row of event.copies) {
-            const occurrence = { event, row };
-            const slot = slotOf(occurrence);
-            pushTo(bySlot, event.start, occurrence);
-            if (slot !== event.start) pushTo(bySlot, slot, occurrence);
-            pushTo(byId, row.id, occurrence);
-            if (row.seriesId !== null && row.seriesId !== row.id) pushTo(byId, row.seriesId, occurrence);
-        }
+/** Files each occurrence under its key, and under its other key where that differs. */
+function fileUnder<Key>(
+    occurrences: Occurrence[],
+    keyOf: (occurrence: Occurrence) => Key,
+    otherKeyOf: typeof keyOf
+): (key: Key) => Occurrence[] {
+    const [keys, values]: [Key[], Occurrence[]] = [[], []];
+    for (const occurrence of occurrences) {
+        const key = keyOf(occurrence);
+        keys.push(key);
+        values.push(occurrence);
+        if (otherKeyOf(occurrence) === key) continue;
+        keys.push(otherKeyOf(occurrence));
+        values.push(occurrence);
     }
+    return lookupOf(keys, values);
+}
+
+export const indexEvents = memoizeOne((events: readonly PlanEvent[]): EventIndex => {
+    const occurrences: Occurrence[] = [];
+    for (const event of events) for (const row of event.copies) occurrences.push({ event, row });
+    const byTitle = lookupOf(
+        events.map(event => event.normalizedTitle),
+        events
+    );
+    const byTitleHash = onceForEach((salt: string) =>
+        lookupOf(
+            events.map(event => hashText(salt, event.normalizedTitle)),
+            events
+        )
+    );
     return {
-        at: slot => bySlot.get(slot) ?? [],
-        withId: id => byId.get(id) ?? [],
+        at: fileUnder(occurrences, ({ event }) => event.start, slotOf),
+        withId: fileUnder(
+            occurrences,
+            ({ row }) => row.id,
+            ({ row }) => row.seriesId ?? row.id
+        ),
         withTitle(salt, titleHash) {
-            let byTitle = titlesBySalt.get(salt);
-            if (!byTitle) {
-                titlesBySalt.set(salt, (byTitle = new Map()));
-                for (const event of events) pushTo(byTitle, hashText(salt, event.normalizedTitle), event);
-            }
-            return byTitle.get(titleHash) ?? [];
+            const title = recallText(titleHash);
+            return title === undefined ? byTitleHash(salt)(titleHash) : byTitle(title);
         },
     };
 });

@@ -1,6 +1,7 @@
 import type { Booking } from '@entities/break/booking';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 import { isCancelled } from '@shared/lib/calendar/rows';
+import { onceForEach } from '@shared/lib/collections';
 import { HOUR, lengthOf, MINUTE_MS, toMinute, utcMidnight, type Span } from '@shared/lib/time/minutes';
 
 import { categorize } from './category';
@@ -24,9 +25,9 @@ export interface RowRules {
 const NO_HIDES: readonly HiddenEvent[] = [];
 
 /** Whole minutes, rounded outward; null when the row's times make no sense. */
-export function spanOfRow(row: CalendarEvent): Span | null {
-    const from = Date.parse(row.start);
-    const to = Date.parse(row.end);
+export function spanOfRow(row: CalendarEvent, parse = Date.parse): Span | null {
+    const from = parse(row.start);
+    const to = parse(row.end);
     if (!(from <= to)) return null;
     const start = toMinute(from);
     return { start, end: from === to ? start : Math.ceil(to / MINUTE_MS) };
@@ -42,7 +43,6 @@ function eventOf(row: CalendarEvent, { start, end }: Span): PlanEvent {
         allDay: row.allDay,
         attendees: 0,
         automaticCategory: 'admin',
-        keyword: null,
         category: 'admin',
         correction: null,
         settingCalendarId: null,
@@ -59,6 +59,24 @@ const compareEvents = (a: PlanEvent, b: PlanEvent): number =>
     Number(a.allDay) - Number(b.allDay) ||
     (a.normalizedTitle < b.normalizedTitle ? -1 : Number(a.normalizedTitle > b.normalizedTitle));
 
+/** Sorting bare numbers is several times faster than comparing events, which is then left to those that start together. */
+function inOrder(events: readonly PlanEvent[]): PlanEvent[] {
+    const count = events.length;
+    // Each key holds a start, and below it the event's position.
+    const keys = new Float64Array(count);
+    for (let at = 0; at < count; at++) keys[at] = events[at]!.start * count + at;
+    keys.sort();
+    const sorted: PlanEvent[] = [];
+    for (let at = 0; at < count; at++) sorted.push(events[keys[at]! - Math.floor(keys[at]! / count) * count]!);
+    for (let from = 0, to = 1; from < count; from = to++) {
+        let isInOrder = true;
+        for (; to < count && sorted[to]!.start === sorted[from]!.start; to++)
+            isInOrder &&= compareEvents(sorted[to - 1]!, sorted[to]!) <= 0;
+        if (!isInOrder) for (const event of sorted.slice(from, to).sort(compareEvents)) sorted[from++] = event;
+    }
+    return sorted;
+}
+
 /** Tells an event from every other in the same read. */
 export const keyOf = ({ start, end, allDay, normalizedTitle }: PlanEvent): string =>
     `${start} ${end} ${allDay} ${normalizedTitle}`;
@@ -72,20 +90,22 @@ export function prepareEvents(rows: readonly CalendarEvent[], rules?: RowRules):
     const { bookingOf, isChosen } = rules ?? { bookingOf: () => null, isChosen: () => true };
     const prepared: PreparedEvents = { events: [], blocked: [], skipped: 0 };
     const unmerged: PlanEvent[] = [];
+    // Events share their starts and ends, and parsing is the largest cost of a plan.
+    const parse = onceForEach(Date.parse);
     for (const row of rows) {
         if (isCancelled(row)) continue;
-        const span = spanOfRow(row);
+        const span = spanOfRow(row, parse);
         if (span) unmerged.push(eventOf(row, span));
         else if (!row.declined && isChosen(row.calendarId)) prepared.skipped++;
     }
-    unmerged.sort(compareEvents);
+    const sorted = inOrder(unmerged);
 
     const counts = (row: CalendarEvent): boolean =>
         !row.declined && (isChosen(row.calendarId) || bookingOf(row) !== null);
-    for (let next = 0; next < unmerged.length;) {
-        const event = unmerged[next++]!;
-        while (next < unmerged.length && compareEvents(event, unmerged[next]!) === 0)
-            event.copies.push(unmerged[next++]!.copies[0]);
+    for (let next = 0; next < sorted.length;) {
+        const event = sorted[next++]!;
+        while (next < sorted.length && compareEvents(event, sorted[next]!) === 0)
+            event.copies.push(sorted[next++]!.copies[0]);
         if (!event.copies.every(counts)) {
             if (isDeclined(event.copies)) continue;
             const [first, ...others] = event.copies.filter(counts);
@@ -99,9 +119,7 @@ export function prepareEvents(rows: readonly CalendarEvent[], rules?: RowRules):
             event.attendees = Math.max(event.attendees, row.attendees);
             if (!event.booking?.managed) event.booking = bookingOf(row) ?? event.booking;
         }
-        const { category, keyword } = categorize(event);
-        event.category = event.automaticCategory = category;
-        event.keyword = keyword;
+        event.category = event.automaticCategory = categorize(event);
         prepared.events.push(event);
     }
     return prepared;

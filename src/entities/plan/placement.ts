@@ -19,7 +19,7 @@ export interface PlacementInput {
     breaks: readonly BookedBreak[];
     stale: readonly StaleBreak[];
     dismissed: ReadonlySet<string>;
-    obstacles: Omit<Obstacles, 'breaks'>;
+    obstacles: Obstacles;
 }
 
 type Placed = Span & { need: Need };
@@ -48,7 +48,7 @@ function toSuggestions(placed: Placed[], stale: readonly StaleBreak[], date: Iso
 
 /** A dismissed need takes its room and its share of the limit, so a dismissal moves and brings up nothing. */
 export function placeBreaks(day: DayToFill, { needs, breaks, stale, dismissed, obstacles }: PlacementInput): Placement {
-    const booked = breaks.map(({ event }) => event);
+    const booked: Span[] = breaks.map(({ event }) => event);
     const standing = booked.filter(event => !stale.some(other => other.event === event));
     const unmet = needs.filter(need => !breaks.some(({ metNeedIds }) => metNeedIds.includes(need.id)));
     const isWanted = ({ id }: { id: string }): boolean => !dismissed.has(id);
@@ -58,17 +58,12 @@ export function placeBreaks(day: DayToFill, { needs, breaks, stale, dismissed, o
     for (const need of unmet) {
         const start = need.findStart({
             gaps: day.gaps,
-            taken: [...booked, ...placed],
-            pauses: [...standing, ...placed],
+            taken: booked.concat(placed),
+            pauses: standing.concat(placed),
         });
         if (start !== undefined) placed.push({ need, start, end: start + BREAKS[need.type].minutes });
         else if (need.isAhead && isWanted(need))
-            roomNotes.push(
-                noRoomNote(need, day, {
-                    ...obstacles,
-                    breaks: [...booked, ...placed.filter(slot => isWanted(slot.need))],
-                })
-            );
+            roomNotes.push(noRoomNote(need, day, obstacles, booked.concat(placed.filter(slot => isWanted(slot.need)))));
     }
 
     placed.sort((a, b) => b.need.priority - a.need.priority || a.start - b.start);

@@ -5,7 +5,7 @@ import { fallsOn, isDayLong } from './events';
 import { meets, needsOf } from './needs';
 import { placeBreaks, type Placement } from './placement';
 import { scoreDay, type DayScore } from './score';
-import { freeGaps } from './spans';
+import { contains, freeGaps } from './spans';
 import { describeClashOf, findStale, type BookedBreak, type Occupied } from './stale-breaks';
 import type { DayFrame, PlanEvent, StaleBreak } from './types';
 import { closesTime, isHidden } from './user-choices';
@@ -49,18 +49,19 @@ function planDay(frame: DayFrame, input: PlanInput): DayPlan {
 
     const score = scoreDay(events, frame);
     const obstacles = { hidden: hidden.filter(closesTime), writeCalendar: blocked };
-    const busy = [...score.covers.workAndPersonal, ...obstacles.hidden, ...blocked];
+    const busy = score.covers.workAndPersonal.concat(obstacles.hidden, blocked);
     const gaps = freeGaps(busy, frame.breakHours);
     const day = { frame, score, events, gaps, now, formatTime };
 
     const needs = needsOf(day);
     const breaks = recovery.map((event): BookedBreak => {
-        const clash = describeClashOf(event, input, formatTime);
+        const nearby = contains(frame, event) ? { events: events.concat(hidden), blocked } : input;
+        const clash = describeClashOf(event, nearby, formatTime);
         return { event, clash, metNeedIds: clash ? [] : needs.filter(need => meets(event, need)).map(({ id }) => id) };
     });
     const stale = findStale(breaks, day, input.isComplete);
     const { suggestions, roomNotes } = placeBreaks(day, { needs, breaks, stale, dismissed, obstacles });
-    const freeSlots = recovery.length > 0 ? freeGaps([...busy, ...recovery], frame.breakHours) : gaps;
+    const freeSlots = recovery.length > 0 ? freeGaps(busy.concat(recovery), frame.breakHours) : gaps;
     const { load, breakdown, covers, runs, workLevel } = score;
     return {
         frame,

@@ -5,12 +5,10 @@ import type { DayToFill, Need } from './needs';
 import { freeGaps } from './spans';
 import type { RoomNote } from './types';
 
-/** What takes a day's room, apart from its visible events. */
+/** What takes a day's room, apart from its visible events and its breaks. */
 export interface Obstacles {
     hidden: readonly Span[];
     writeCalendar: readonly Span[];
-    /** Booked breaks, and the suggestions on offer. */
-    breaks: readonly Span[];
 }
 
 const MESSAGES: Record<Exclude<RoomNote['cause'], 'overnight'>, (need: string) => string> = {
@@ -33,8 +31,8 @@ const noteOf = (need: Need, cause: keyof typeof MESSAGES, slot: Span | null): Ro
 
 export const overLimitNote = (need: Need, slot: Span): RoomNote => noteOf(need, 'limit', slot);
 
-/** Lifts the obstacles one after another. The first whose going makes room is the cause. */
-export function noRoomNote(need: Need, day: DayToFill, obstacles: Obstacles): RoomNote {
+/** Finds the cause by taking obstacles away until the need fits. `breaks` are those booked or on offer. */
+export function noRoomNote(need: Need, day: DayToFill, obstacles: Obstacles, breaks: readonly Span[]): RoomNote {
     if (need.overnightNote)
         return { id: need.id, type: need.type, cause: 'overnight', message: need.overnightNote(), slot: null };
     const { frame, gaps } = day;
@@ -43,7 +41,7 @@ export function noRoomNote(need: Need, day: DayToFill, obstacles: Obstacles): Ro
         need.findStart({ gaps: open, taken, pauses: [] });
     const fitsIn = (open: readonly Span[]): boolean => startIn(open) !== undefined;
 
-    const start = startIn(gaps, obstacles.breaks);
+    const start = startIn(gaps, breaks);
     if (start !== undefined) return noteOf(need, 'dismissed', { start, end: start + BREAKS[need.type].minutes });
     if (fitsIn(gaps)) return noteOf(need, 'breaks', null);
     if (obstacles.hidden.length > 0 && fitsIn(freeGaps([...visible, ...obstacles.writeCalendar], frame.breakHours)))

@@ -43,16 +43,16 @@ const isOutOfView = ({ scope, anchors }: Selection, index: EventIndex): boolean 
 
 export function selectedEvents(selection: Selection, index: EventIndex): PlanEvent[] {
     if (isOutOfView(selection, index)) return [];
-    const events = selection.anchors.flatMap(anchor => {
+    const events = new Set<PlanEvent>();
+    for (const anchor of selection.anchors) {
         if (selection.scope === 'title')
             return index.withTitle(saltOf(selection), anchor.titleHash).filter(event => !event.booking);
-        const anchored = locate(anchor, index, saltOf(selection)) ?? [];
+        const anchored = locate(anchor, index, saltOf(selection));
+        if (anchored) events.add(anchored.event);
         const repeat = selection.scope === 'series' && findSeries(selection, anchor, index);
-        return [anchored, repeat ? index.withId(repeat.row.seriesId ?? repeat.row.id) : []]
-            .flat()
-            .map(({ event }) => event);
-    });
-    return [...new Set(events)].sort((a, b) => a.start - b.start);
+        if (repeat) for (const { event } of index.withId(repeat.row.seriesId ?? repeat.row.id)) events.add(event);
+    }
+    return [...events].sort((a, b) => a.start - b.start);
 }
 
 /** Each selected event, with the selections that reach it. */

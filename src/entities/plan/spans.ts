@@ -16,16 +16,19 @@ export function coverOf(spans: readonly Span[], within: Span): Span[] {
     const size = within.end - origin;
     if (size > reach.length) [reach, starts] = [new Uint32Array(size), new Uint32Array(size)];
     let count = 0;
+    let last = 0;
     for (let i = 0; i < spans.length; i++) {
         const span = spans[i]!;
         const start = Math.max(span.start - origin, 0);
         const end = Math.min(span.end - origin, size);
-        if (start >= end || end <= reach[start]!) continue;
-        if (reach[start] === 0) starts[count++] = start;
-        reach[start] = end;
+        if (start >= end) continue;
+        // Spans mostly come in order, and one that begins within the last only extends it.
+        if (start < last || start > reach[last]!) last = start;
+        if (reach[last] === 0) starts[count++] = last;
+        if (end > reach[last]!) reach[last] = end;
     }
-    if (count > 1) starts.subarray(0, count).sort();
 
+    if (count > 1) starts.subarray(0, count).sort();
     const cover: Span[] = [];
     let current: Span | undefined;
     for (let i = 0; i < count; i++) {
@@ -42,10 +45,11 @@ export function coverOf(spans: readonly Span[], within: Span): Span[] {
 export function freeGaps(busy: readonly Span[], within: Span, shortest = SHORTEST_GAP): Span[] {
     const gaps: Span[] = [];
     let start = within.start;
-    for (const stretch of [...coverOf(busy, within), { start: within.end, end: within.end }]) {
+    for (const stretch of coverOf(busy, within)) {
         if (stretch.start - start >= shortest) gaps.push({ start, end: stretch.start });
         start = stretch.end;
     }
+    if (within.end - start >= shortest) gaps.push({ start, end: within.end });
     return gaps;
 }
 
@@ -68,14 +72,19 @@ export const intersect = (a: Span, b: Span): Span => ({
 export const contains = (outer: Span, inner: Span): boolean => outer.start <= inner.start && inner.end <= outer.end;
 
 export const minutesIn = (cover: readonly Span[], within: Span): number =>
-    cover.reduce((sum, span) => sum + Math.max(0, lengthOf(intersect(span, within))), 0);
+    cover.reduce(
+        (sum, span) => sum + Math.max(0, Math.min(span.end, within.end) - Math.max(span.start, within.start)),
+        0
+    );
 
 /** The parts of the gaps, inside `bounds` and clear of `taken`, that can hold `minutes`. */
 export function roomFor(minutes: number, gaps: readonly Span[], bounds: Span, taken: readonly Span[]): Span[] {
-    return gaps
-        .map(gap => intersect(gap, bounds))
-        .filter(gap => lengthOf(gap) >= minutes)
-        .flatMap(gap => freeGaps(taken, gap, minutes));
+    const room: Span[] = [];
+    for (const gap of gaps) {
+        const part = intersect(gap, bounds);
+        if (lengthOf(part) >= minutes) room.push(...freeGaps(taken, part, minutes));
+    }
+    return room;
 }
 
 /** The next 5-minute mark after now: nothing is offered sooner. */

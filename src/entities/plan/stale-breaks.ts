@@ -18,11 +18,11 @@ const takesTime = (event: PlanEvent): boolean =>
 
 /** Says what now covers the break, without naming a hidden event. Null if nothing does. */
 export function describeClashOf(booked: Span, { events, blocked }: Occupied, formatTime: TimeFormatter): string | null {
-    const covering = events.filter(event => overlaps(event, booked) && event !== booked && takesTime(event));
-    const visible = covering.find(event => !isHidden(event));
+    const covers = (event: PlanEvent): boolean => overlaps(event, booked) && event !== booked && takesTime(event);
+    const visible = events.find(event => covers(event) && !isHidden(event));
     if (visible)
         return `Your ${formatTime(visible.start)} ${visible.category === 'meeting' ? 'meeting' : 'event'} now covers it`;
-    if (covering.length > 0) return 'A hidden event now covers it';
+    if (events.some(covers)) return 'A hidden event now covers it';
     return blocked.some(span => overlaps(span, booked)) ? 'An event on your write calendar now covers it' : null;
 }
 
@@ -48,11 +48,13 @@ export interface BookedBreak {
 
 /** Without a complete read, a need may only seem to have gone, so nothing is called outdated. */
 export function findStale(breaks: readonly BookedBreak[], day: DayToFill, isComplete: boolean): StaleBreak[] {
-    return breaks.flatMap(({ event, clash, metNeedIds }): StaleBreak[] => {
+    const stale: StaleBreak[] = [];
+    for (const { event, clash, metNeedIds } of breaks) {
         const { type, needId, managed, kept } = event.booking!;
-        if (!managed || event.start <= day.now || event.start < day.frame.start) return [];
-        if (clash) return [{ event, why: 'clash', change: clash }];
-        if (!needId || kept || metNeedIds.length > 0 || !isComplete) return [];
-        return [{ event, why: 'outdated', change: describeLostNeed(type, needId, day) }];
-    });
+        if (!managed || event.start <= day.now || event.start < day.frame.start) continue;
+        if (clash) stale.push({ event, why: 'clash', change: clash });
+        else if (needId && !kept && metNeedIds.length === 0 && isComplete)
+            stale.push({ event, why: 'outdated', change: describeLostNeed(type, needId, day) });
+    }
+    return stale;
 }

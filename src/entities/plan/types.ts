@@ -58,8 +58,6 @@ export interface PlanEvent extends Span {
     attendees: number;
     /** The category by the spec's rules alone. */
     automaticCategory: Category;
-    /** The word in the title that decided the automatic category. */
-    keyword: string | null;
     category: Category;
     /** The narrowest correction that reaches the event. */
     correction: Correction | null;

@@ -3,6 +3,7 @@ import { capitalize, countOf, listOf } from '@shared/lib/text';
 import { dayName, formatDuration, type TimeFormatter } from '@shared/lib/time/format';
 import type { IsoDate, Span } from '@shared/lib/time/minutes';
 
+import { keywordOf } from './category';
 import { isDayLong } from './events';
 import type { DayPlan } from './plan';
 import { RUN_POINTS, WEIGHTS } from './score';
@@ -33,7 +34,8 @@ export function explainCategory(event: PlanEvent): string {
     if (event.correction && event.correction.category !== 'automatic')
         return `${category}. You set this${event.correction.scope === 'one' ? '' : ` for ${SCOPE_NAMES[event.correction.scope]}`}.`;
     if (event.settingCalendarId !== null) return `${category}. You set this for its calendar.`;
-    if (event.keyword) return `${category}: ‘${event.keyword}’ in the title`;
+    const keyword = keywordOf(event);
+    if (keyword) return `${category}: ‘${keyword}’ in the title`;
     if (event.category === 'meeting') return `${category}: ${countOf(event.attendees, 'attendee')}`;
     return `${category}: fewer than 2 attendees, and no meeting or focus word in the title`;
 }

@@ -20,7 +20,8 @@ export const toDate = (minute: Minute): Date => new Date(minute * MINUTE_MS);
 export const lengthOf = (span: Span): number => span.end - span.start;
 
 /** True when the spans share a minute, so never for a zero-length one. */
-export const overlaps = (a: Span, b: Span): boolean => Math.max(a.start, b.start) < Math.min(a.end, b.end);
+export const overlaps = (a: Span, b: Span): boolean =>
+    a.start < b.end && b.start < a.end && a.start < a.end && b.start < b.end;
 
 export const utcMidnight = (date: IsoDate): Minute => toMinute(Date.parse(date));
 export const utcDate = (minute: Minute): IsoDate => toDate(minute).toISOString().slice(0, 10);

@@ -1,8 +1,8 @@
+import { onceForEach } from '../collections';
 import { DAY, MINUTE_MS, toDate, toMinute, utcDate, type IsoDate, type Minute } from './minutes';
 
 // Zones go through Intl by name: Hermes can keep Date's local offset after the phone changes zone,
 // and lacks the `longOffset` format that @date-fns/tz needs.
-const offsetReaders = new Map<string, (at: Minute) => number>();
 
 // Clocks only change on a quarter hour, so one lookup serves the whole quarter.
 const QUARTER_HOUR = 15;
@@ -44,11 +44,8 @@ function createOffsetReader(timeZone: string): (at: Minute) => number {
     };
 }
 
-function offsetAt(at: Minute, timeZone: string): number {
-    let read = offsetReaders.get(timeZone);
-    if (!read) offsetReaders.set(timeZone, (read = createOffsetReader(timeZone)));
-    return read(at);
-}
+const offsetReader = onceForEach(createOffsetReader);
+const offsetAt = (at: Minute, timeZone: string): number => offsetReader(timeZone)(at);
 
 export const localDate = (at: Minute, timeZone: string): IsoDate => utcDate(at + offsetAt(at, timeZone));
 
