@@ -3,9 +3,8 @@ import { FlatList } from 'react-native';
 
 import { useAgenda } from '@entities/agenda/agenda-context';
 import { useShowEdit } from '@entities/agenda/use-show-edit';
-import { removeCorrections } from '@features/correct-event/correct';
+import { countsAs, removeCorrections } from '@features/correct-event/correct';
 import { useSelectionList } from '@features/review-selections/use-selection-list';
-import { capitalize } from '@shared/lib/text';
 import { layout } from '@shared/ui/layout';
 import { MessageCard } from '@shared/ui/message-card';
 import { Screen } from '@shared/ui/screen';
@@ -23,7 +22,7 @@ export function CorrectionsScreen(): ReactNode {
                 renderItem={({ item }) => (
                     <SelectionCard
                         entry={item}
-                        detail={capitalize(item.selection.category)}
+                        detail={`Counts ${countsAs(item.selection.category)}`}
                         removeLabel="Remove"
                         onRemove={() =>
                             showEdit(removeCorrections(agenda, [item.selection.id]), 'The correction is back.')

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectMissesCalendar } from '@entities/agenda/calendar-problems';
 import { selectDay, selectHasPlan, selectToday } from '@entities/agenda/plan-selectors';
 import { InsightCard } from '@entities/insight/insight-card';
 import { INSIGHTS } from '@entities/insight/insights';
@@ -35,7 +36,9 @@ function Feed({ todayLevel }: { todayLevel: Level | undefined }): ReactNode {
 
 export function InsightsScreen(): ReactNode {
     const todayLevel = useAgendaState(state =>
-        selectHasPlan(state) ? selectDay(state, selectToday(state))?.load.level : undefined
+        selectHasPlan(state) && !selectMissesCalendar(state)
+            ? selectDay(state, selectToday(state))?.load.level
+            : undefined
     );
     return (
         <Screen title="Insights">

@@ -15,7 +15,7 @@ export const SAMPLE_CALENDARS: CalendarSource[] = [
     },
     {
         id: 'home',
-        title: 'Personal',
+        title: 'Home',
         source: 'iCloud',
         color: '#22C55E',
         allowsWrite: true,

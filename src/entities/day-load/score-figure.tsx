@@ -8,14 +8,25 @@ import { Text } from '@shared/ui/text';
 
 import { LoadSymbol } from './load-symbol';
 
-export function ScoreFigure({ load, large }: { load: DayLoad; large: boolean }): ReactNode {
+interface Props {
+    load: DayLoad;
+    large: boolean;
+    /** A chosen calendar is missing from the score. */
+    isPartial: boolean;
+}
+
+export function ScoreFigure({ load, large, isPartial }: Props): ReactNode {
+    // A green "light" would reassure, and a high day is high whatever is missing.
+    const isInDoubt = isPartial && load.level !== 'high';
     return (
         <View style={layout.centered}>
             <View style={[layout.row, { gap: large ? 12 : 8 }]}>
-                <LoadSymbol tag={load.level} size={large ? 40 : 24} />
+                <LoadSymbol tag={load.level} tone={isInDoubt ? 'secondary' : undefined} size={large ? 40 : 24} />
                 <Text variant={large ? 'figure' : 'heading'}>{load.score}</Text>
             </View>
-            <Text variant={large ? 'strong' : 'label'} center>{`${capitalize(load.level)} load`}</Text>
+            <Text variant={large ? 'strong' : 'label'} center>
+                {isInDoubt ? 'May be higher' : `${capitalize(load.level)} load`}
+            </Text>
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { messageOf, UserFacingError } from '../lib/errors';
 import { logFailure } from '../lib/log';
@@ -80,6 +80,8 @@ export function ToastSlot(): ReactNode {
     const toast = useContext(ToastContext);
     const show = useShowToast();
     const palette = usePalette();
+    // Enlarged text scrolls, so that the buttons stay on screen.
+    const maxHeight = useWindowDimensions().height / 4;
     const largeText = useLargeText();
     if (!toast) return null;
     const { message, isError, action, undo } = toast;
@@ -98,9 +100,11 @@ export function ToastSlot(): ReactNode {
         >
             <View style={[layout.row, largeText || action ? styles.ownLine : layout.fill]}>
                 {isError && <Icon name="TriangleAlert" tone="error" />}
-                <Text variant="caption" role="alert" aria-live="polite" style={layout.fill}>
-                    {message}
-                </Text>
+                <ScrollView style={[layout.fill, { maxHeight }]}>
+                    <Text variant="caption" role="alert" aria-live="polite">
+                        {message}
+                    </Text>
+                </ScrollView>
             </View>
             {action && <Button small variant="outline" label={action.label} onPress={act} />}
             {undo && <Button small label="Undo" onPress={() => void runUndo(undo, show)} />}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
+import { selectMissesCalendar } from '@entities/agenda/calendar-problems';
 import { selectIsComplete } from '@entities/agenda/plan-selectors';
 import { DayStrip } from '@entities/day-load/day-strip';
 import { ScoreFigure } from '@entities/day-load/score-figure';
@@ -57,6 +58,7 @@ function Breakdown({ day, formatTime }: Omit<Props, 'now'>): ReactNode {
 export function DaySummary({ day, now, formatTime }: Props): ReactNode {
     const navigation = useNavigation();
     const isComplete = useAgendaState(selectIsComplete);
+    const isPartial = useAgendaState(selectMissesCalendar);
     const { load } = day;
     const hiddenCount = day.hidden.length;
     const nothingShown = day.events.length + day.dayLong.length === 0;
@@ -69,7 +71,7 @@ export function DaySummary({ day, now, formatTime }: Props): ReactNode {
                     role="img"
                     aria-label={`${formatDate(load.date)}: ${load.level} load, score ${load.score} of 100, ${countOf(load.eventCount, 'event')}.`}
                 >
-                    <ScoreFigure load={load} large />
+                    <ScoreFigure load={load} large isPartial={isPartial} />
                     <Text
                         variant="caption"
                         tone="secondary"

@@ -21,7 +21,7 @@ const WITHOUT_EVENT = {
 
 interface Props {
     entry: ListedSelection<Selection>;
-    /** Goes before the calendar and the scope. */
+    /** Goes under the title. */
     detail?: string;
     removeLabel: string;
     onRemove(): void;
@@ -47,8 +47,9 @@ export function SelectionCard({
                     <Text variant="strong" numberOfLines={3}>
                         {title}
                     </Text>
+                    {detail && <Text variant="caption">{detail}</Text>}
                     <Text variant="caption" tone="secondary">
-                        {`${isFound ? time : `Last seen: ${time}`}\n${[detail, source, SCOPE_NAMES[selection.scope]].filter(Boolean).join(' · ')}`}
+                        {`${isFound ? time : `Last seen: ${time}`}\n${[source, SCOPE_NAMES[selection.scope]].filter(Boolean).join(' · ')}`}
                     </Text>
                 </View>
                 <Button

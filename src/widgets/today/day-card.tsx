@@ -33,10 +33,10 @@ export function DayCard({ date, onPress }: { date: IsoDate; onPress(): void }): 
     const open = useCanUse({ kind: 'day', isToday });
     const name = dayName(date, today);
     const isPartial = useAgendaState(selectMissesCalendar);
-    const counts = day ? [...describeCounts(day), ...(isPartial ? ['may be higher'] : [])] : [];
+    const counts = day ? describeCounts(day) : [];
     return (
         <Tappable
-            aria-label={sentenceFor(name, day, open, counts)}
+            aria-label={sentenceFor(name, day, open, isPartial ? [...counts, 'may be higher'] : counts)}
             onPress={onPress}
             style={[usePaper('tile'), styles.card, isToday && styles.wide]}
         >
@@ -50,7 +50,7 @@ export function DayCard({ date, onPress }: { date: IsoDate; onPress(): void }): 
             </View>
             {open && day ? (
                 <>
-                    <ScoreFigure load={day.load} large={isToday} />
+                    <ScoreFigure load={day.load} large={isToday} isPartial={isPartial} />
                     <Text variant="caption" tone="secondary" center style={styles.grow}>
                         {counts.join(isToday ? ' · ' : '\n')}
                     </Text>

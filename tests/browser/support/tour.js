@@ -112,6 +112,10 @@ async function tour(page, visit) {
     await setStandIn(page, 'calendar', { access: 'denied' });
     await press(page, 'Try Again');
     await reach('no-access', 'Open Settings');
+    await setStandIn(page, 'billing', { offline: true });
+    await page.clock.setSystemTime(new Date('2027-02-17T10:20:00Z'));
+    await openTab(page, 'Insights');
+    await reach('unconfirmed', 'We need to confirm your subscription');
     await press(page, 'Controls');
     await reach('controls', 'Store offline');
 }

@@ -46,7 +46,10 @@ test.each([
     await startPro();
     happen();
     await setAppState('active');
+    expect(text('Light load')).toBeNull();
     await expectOnEveryPlanScreen(notice);
+    await openTab('Insights');
+    expect(text(/^Today’s load is/)).toBeNull();
 });
 
 test('a calendar that is gone for good can be forgotten', async () => {
