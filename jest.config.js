@@ -26,4 +26,9 @@ const phone = platform => ({
     ],
 });
 
-module.exports = { testTimeout: 120_000, projects: [logic, phone('ios'), phone('android')] };
+module.exports = {
+    testTimeout: 120_000,
+    // Finished suites pile up in a worker's heap, and freeing over 1 GB can outlast the half second that Jest waits for an exit.
+    workerIdleMemoryLimit: '400MB',
+    projects: [logic, phone('ios'), phone('android')],
+};
