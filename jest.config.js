@@ -19,6 +19,7 @@ const phone = platform => ({
     setupFilesAfterEnv: ['<rootDir>/tests/support/device/install.js'],
     moduleNameMapper: {
         ...aliases,
+        '^@badrap/valita$': require.resolve('@badrap/valita'),
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     transformIgnorePatterns: [

@@ -1,20 +1,4 @@
-import {
-    array,
-    boolean,
-    check,
-    is,
-    maxValue,
-    minValue,
-    nonEmpty,
-    nullable,
-    number,
-    object,
-    optional,
-    picklist,
-    pipe,
-    string,
-    type GenericSchema,
-} from 'valibot';
+import { array, boolean, literal, number, object, string, union, type Type } from '@badrap/valita';
 
 import { BREAK_TYPES, LOAD_TAGS } from '@entities/break/kinds';
 import { areValidBreakHours } from '@entities/plan/day-frame';
@@ -48,39 +32,41 @@ export const MIGRATIONS: readonly string[] = [
     ].join(';\n'),
 ];
 
+const oneOf = (values: readonly string[]): Type => union(...values.map(value => literal(value)));
+
 /** Any minute that a `Date` can show as a year of four digits. */
-const minute = pipe(number(), minValue(-1e9), maxValue(4e9));
+const minute = number().assert(value => value >= -1e9 && value <= 4e9);
 const span = { start: minute, end: minute };
-const category = picklist([...USER_CATEGORIES, 'automatic']);
+const category = oneOf([...USER_CATEGORIES, 'automatic']);
 const calendarIdentity = {
     id: string(),
     titleHash: string(),
     sourceHash: string(),
-    namesakeIds: optional(array(string())),
+    namesakeIds: array(string()).optional(),
 };
 const anchor = object({
     ...span,
     eventId: string(),
     calendarId: string(),
-    seriesId: nullable(string()),
+    seriesId: string().nullable(),
     slot: minute,
     allDay: boolean(),
     titleHash: string(),
-    createdAt: nullable(string()),
+    createdAt: string().nullable(),
 });
 const selection = {
     id: string(),
-    salt: optional(string()),
-    scope: picklist(SCOPES),
-    anchors: pipe(array(anchor), nonEmpty()),
+    salt: string().optional(),
+    scope: oneOf(SCOPES),
+    anchors: array(anchor).assert(anchors => anchors.length > 0),
 };
 
 type Check = (record: unknown, id: string) => boolean;
 
 const shaped =
-    (schema: GenericSchema): Check =>
+    (schema: Type): Check =>
     record =>
-        is(schema, record);
+        schema.try(record, { mode: 'passthrough' }).ok;
 
 /** A record that holds its own id must be filed under it, or it could never be removed. */
 const filedBy =
@@ -89,10 +75,10 @@ const filedBy =
         isShaped(record, id) && (record as Record<string, unknown>)[field] === id;
 
 const SETTINGS: Record<keyof Saved['settings'], Check> = {
-    selectedCalendars: shaped(array(object({ ...calendarIdentity, label: optional(string()) }))),
+    selectedCalendars: shaped(array(object({ ...calendarIdentity, label: string().optional() }))),
     calendarSettings: shaped(array(object({ ...calendarIdentity, category }))),
-    defaultWriteCalendar: shaped(nullable(object(calendarIdentity))),
-    breakHours: shaped(pipe(object({ from: number(), to: number() }), check(areValidBreakHours))),
+    defaultWriteCalendar: shaped(object(calendarIdentity).nullable()),
+    breakHours: shaped(object({ from: number(), to: number() }).assert(areValidBreakHours)),
     titleSalt: shaped(string()),
     remindersOn: shaped(boolean()),
     remindersOffered: shaped(boolean()),
@@ -102,19 +88,19 @@ const SETTINGS: Record<keyof Saved['settings'], Check> = {
 const link = object({
     ...span,
     ref: string(),
-    type: picklist(BREAK_TYPES),
-    loadTag: picklist(LOAD_TAGS),
-    sessionId: nullable(string()),
-    needId: nullable(string()),
+    type: oneOf(BREAK_TYPES),
+    loadTag: oneOf(LOAD_TAGS),
+    sessionId: string().nullable(),
+    needId: string().nullable(),
     calendarEventId: string(),
     calendarId: string(),
-    calendar: optional(object(calendarIdentity)),
+    calendar: object(calendarIdentity).optional(),
     createdAt: minute,
-    bookedHere: optional(boolean()),
-    kept: optional(boolean()),
+    bookedHere: boolean().optional(),
+    kept: boolean().optional(),
 });
 
-const entitlement = object({ isPro: boolean(), expiresAt: nullable(number()), checkedAt: minute, seenAt: minute });
+const entitlement = object({ isPro: boolean(), expiresAt: number().nullable(), checkedAt: minute, seenAt: minute });
 
 /** A past event can still be moved into the coming days, so what is known of it is used for this long. */
 const REMEMBERED_FOR = 30 * DAY;
