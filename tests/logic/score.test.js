@@ -80,6 +80,15 @@ test('each part says how it comes about', () => {
     ]);
 });
 
+test('events are ordered and their copies merged, however early another began', () => {
+    const rows = [
+        ...calls('11:00-14:00', '09:00-12:00', '09:00-11:30', '09:00-12:00'),
+        rowAt('Term', { start: 0, end: 40_000_000 }),
+    ];
+    for (const some of [rows, rows.slice(0, -1)])
+        expect(today(some).events.map(({ end }) => clockOf(end))).toEqual(['11:30', '12:00', '14:00']);
+});
+
 test('a cover takes in every span, however long the stretch', () => {
     const spans = [0, 5000, 100_000].map(start => ({ start, end: start + 70_000 * Number(start > 5000) + 10 }));
     expect(coverOf(spans, { start: 0, end: 200_000 })).toEqual(spans);

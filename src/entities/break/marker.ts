@@ -47,7 +47,7 @@ export const newEventFor = (marker: Marker, { start, end }: Span, calendarId: st
 });
 
 function parseMarker(notes: string): Marker | null {
-    const found = MARKER.exec(notes.replace(WRAPPING, ''));
+    const found = MARKER.exec(notes) ?? MARKER.exec(notes.replace(WRAPPING, ''));
     if (!found) return null;
     const [, ref = '', type, loadTag, sessionId, needId] = found;
     return {

@@ -5,6 +5,7 @@ import { onceForEach } from '@shared/lib/collections';
 import { HOUR, lengthOf, MINUTE_MS, toMinute, utcMidnight, type Span } from '@shared/lib/time/minutes';
 
 import { categorize } from './category';
+import { compareEvents, inOrder } from './event-order';
 import type { DayFrame, HiddenEvent, PlanEvent } from './types';
 
 export interface PreparedEvents {
@@ -52,31 +53,6 @@ function eventOf(row: CalendarEvent, { start, end }: Span): PlanEvent {
     };
 }
 
-/** Zero for copies of one event. */
-const compareEvents = (a: PlanEvent, b: PlanEvent): number =>
-    a.start - b.start ||
-    a.end - b.end ||
-    Number(a.allDay) - Number(b.allDay) ||
-    (a.normalizedTitle < b.normalizedTitle ? -1 : Number(a.normalizedTitle > b.normalizedTitle));
-
-/** Sorting bare numbers is several times faster than comparing events, which is then left to those that start together. */
-function inOrder(events: readonly PlanEvent[]): PlanEvent[] {
-    const count = events.length;
-    // Each key holds a start, and below it the event's position.
-    const keys = new Float64Array(count);
-    for (let at = 0; at < count; at++) keys[at] = events[at]!.start * count + at;
-    keys.sort();
-    const sorted: PlanEvent[] = [];
-    for (let at = 0; at < count; at++) sorted.push(events[keys[at]! - Math.floor(keys[at]! / count) * count]!);
-    for (let from = 0, to = 1; from < count; from = to++) {
-        let isInOrder = true;
-        for (; to < count && sorted[to]!.start === sorted[from]!.start; to++)
-            isInOrder &&= compareEvents(sorted[to - 1]!, sorted[to]!) <= 0;
-        if (!isInOrder) for (const event of sorted.slice(from, to).sort(compareEvents)) sorted[from++] = event;
-    }
-    return sorted;
-}
-
 /** Tells an event from every other in the same read. */
 export const keyOf = ({ start, end, allDay, normalizedTitle }: PlanEvent): string =>
     `${start} ${end} ${allDay} ${normalizedTitle}`;
@@ -106,7 +82,7 @@ export function prepareEvents(rows: readonly CalendarEvent[], rules?: RowRules):
         const event = sorted[next++]!;
         while (next < sorted.length && compareEvents(event, sorted[next]!) === 0)
             event.copies.push(sorted[next++]!.copies[0]);
-        if (!event.copies.every(counts)) {
+        if (event.copies.length > 1 || !counts(event.copies[0])) {
             if (isDeclined(event.copies)) continue;
             const [first, ...others] = event.copies.filter(counts);
             if (!first) {

@@ -92,7 +92,9 @@ export function scoreDay(events: readonly ScoredSpan[], day: DayFrame): DayScore
     // A break that the user tagged as load is scored as admin, but is no part of a run.
     const taggedBreaks: Span[] = [];
     for (const event of events)
-        (event.booking && event.category === 'admin' ? taggedBreaks : spans[event.category]).push(event);
+        if (event.category === 'meeting') spans.meeting.push(event);
+        else if (event.category === 'admin') (event.booking ? taggedBreaks : spans.admin).push(event);
+        else spans[event.category].push(event);
 
     const widen = (cover: Span[], more: Span[]): Span[] => (more.length > 0 ? coverOf(more.concat(cover), day) : cover);
     const meetings = widen([], spans.meeting);
