@@ -39,13 +39,9 @@ function SalesPage({ notice, busy, buy, restore }: Paywall): ReactNode {
                     onPress={notice.action?.onPress}
                 />
             )}
+            {busy && <Notice tone="tint" message="Waiting for the store…" />}
             {chosen && <Text variant="label" center>{`${chosen.price} every ${chosen.period}`}</Text>}
-            <Button
-                label={busy ? 'Waiting for the store…' : 'Subscribe'}
-                busy={busy}
-                disabled={!busy && !chosen}
-                onPress={() => chosen && buy(chosen)}
-            />
+            <Button label="Subscribe" busy={busy} disabled={!busy && !chosen} onPress={() => chosen && buy(chosen)} />
         </>
     );
     return (

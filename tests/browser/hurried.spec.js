@@ -47,6 +47,16 @@ test.describe('a double tap', () => {
     });
 });
 
+test('a slow Accept All shows progress without moving its button', async ({ page }) => {
+    await open(page, scenarioOf(longCalls(1)));
+    await openTab(page, 'Suggestions');
+    const before = await button(page, 'Accept All').boundingBox();
+    await setStandIn(page, 'calendar', { delayMs: 10_000 });
+    await press(page, 'Accept All');
+    await expect(page.getByRole('progressbar', { name: 'Checking your calendar' })).toBeVisible();
+    expect(await button(page, 'Accept All').boundingBox()).toEqual(before);
+});
+
 test.describe('on a small screen in dark mode', () => {
     test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'dark' });
     test.beforeEach(({ page }) => open(page, scenarioOf([0, 1, 2].flatMap(longCalls))));

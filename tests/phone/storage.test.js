@@ -8,7 +8,7 @@ import { MIGRATIONS, openSaved } from '@entities/agenda/stored-format';
 import { openDatabase } from '@shared/lib/database/database';
 import { sqliteFile } from '@shared/lib/database/sqlite-file';
 
-import { feed, install, launch, links, pending } from '../support/agenda';
+import { days, feed, install, launch, links, pending } from '../support/agenda';
 import { bridge, calendarApp, disk } from '../support/device';
 import { at, minuteAt } from '../support/times';
 
@@ -36,6 +36,25 @@ test('a version 1 database opens whole', async () => {
     });
     expect(disk.records('runs')).toMatchObject([{ sessionId: 'box-breathing', completed: false, secondsDone: 31 }]);
     expect(state.setAside).toEqual([]);
+});
+
+test('a version 2 database opens whole', async () => {
+    await disk.reset(readFileSync('tests/fixtures/version-2.db'));
+    calendarApp.add('Client', '09:00-12:00');
+    calendarApp.add('Lunch', '13:00-15:00');
+    calendarApp.add('Errand', '16:00-17:00');
+    const { contents, setAside } = await openSaved(sqliteFile, minuteAt('07:00'));
+    expect([setAside, contents.settings.breakHours]).toEqual([[], { from: 420, to: 1080 }]);
+    expect([contents.links, contents.answers, contents.dismissals].map(Object.values)).toMatchObject([
+        [{ bookedHere: true, kept: true }],
+        [{}],
+        [{}],
+    ]);
+    const [{ events, hidden }] = days(await launch());
+    expect([events, hidden]).toMatchObject([
+        [{ category: 'meeting' }, { category: 'personal' }],
+        [{ title: 'Errand' }],
+    ]);
 });
 
 test('a migration is applied whole or not at all', async () => {

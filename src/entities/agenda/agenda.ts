@@ -34,7 +34,7 @@ export interface AgendaState {
     readAt: Minute;
     /** Why the latest read failed. */
     readError: string | null;
-    /** A reread has been under way for long enough to show it. */
+    /** A read has been under way for long enough to show it. */
     isReadSlow: boolean;
     /** Why some reminder isn't set. */
     reminderProblem: string | null;

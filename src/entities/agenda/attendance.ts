@@ -14,7 +14,7 @@ interface Remembered {
 /** What was last known of each event's guests, by calendar. Asking costs a native call, so it is kept between reads. */
 export type AttendanceMemory = Map<string, Map<string, Remembered>>;
 
-/** Whether to ask again about an event that hasn't changed. It is put before each call. */
+/** Whether to ask again about an event that hasn't changed. Consulted before each call, so a write can stop the rest. */
 export type Recheck = (row: CalendarEvent, known: Pick<Remembered, 'attendance' | 'due'>) => boolean;
 
 /** A series is asked about once. On iOS an edited occurrence shares its id, but has guests of its own. */

@@ -41,7 +41,7 @@ export function editLocally(agenda: Agenda, change: Change, describe: (after: Ag
     return { saving, message: describe(after), undo: () => agenda.save(inverseOf(before.saved, after.saved)) };
 }
 
-/** The install's salt for title hashes, made at first use. It is saved apart, so that no Undo takes it away. */
+/** The install's salt for title hashes, made at first use. It is saved by itself, so Undo leaves it. */
 export function titleSalt(agenda: Agenda): string {
     const saved = agenda.store.get().saved.settings.titleSalt;
     if (saved) return saved;

@@ -24,6 +24,7 @@ import { updateRememberedCalendars } from './update-remembered-calendars';
 import { lookUpSeries, updateSelections } from './update-selections';
 import { withoutDoubles } from './without-doubles';
 
+const SLOW_READ_MS = 500;
 const READ_FAILED = 'Your calendar couldn’t be read.';
 
 /** Lists the chosen calendars and the write calendar, and from any other only the breaks booked there from this phone. */
@@ -52,7 +53,7 @@ async function listRows(
         keep: row => readIds.includes(row.calendarId) || isBookedHere(markerOf(row)?.ref),
         isOwnBreak: row => markerOf(row) !== null,
     });
-    // A break counts as one whoever is invited, so its guests aren't worth a call.
+    // Guests don't change a break's category, so they aren't fetched.
     const asked = (await withoutDoubles(agenda, rows)).map(row =>
         row.attendanceUnknown && markerOf(row) ? { ...row, attendanceUnknown: false } : row
     );
@@ -123,12 +124,13 @@ function describeFailure(error: unknown, state: AgendaState): string {
 export async function readCalendar(agenda: Agenda, recheck: Recheck): Promise<void> {
     const { store, services } = agenda;
     readClock(agenda);
+    const slow = setTimeout(() => store.set({ isReadSlow: true }), SLOW_READ_MS);
     try {
         const access = await services.calendar.getAccess();
         store.set(access === 'granted' ? { access } : { access, calendars: null, reading: null, readError: null });
         if (access === 'granted') {
             const calendars = keepIfEqual(store.get().calendars ?? undefined, await services.calendar.getCalendars());
-            // The picker needs these even if the events fail, but a good read keeps the calendars that it came with.
+            // The picker needs these even if the events then fail. Days already shown keep their own list until replaced.
             if (!store.get().reading) store.set({ calendars });
             return await readEvents(agenda, calendars, recheck);
         }
@@ -140,6 +142,9 @@ export async function readCalendar(agenda: Agenda, recheck: Recheck): Promise<vo
             cause: error,
             until: watchFor(store, state => state.readError === null),
         });
+    } finally {
+        clearTimeout(slow);
+        store.set({ isReadSlow: false });
     }
     throw new UserFacingError('Calendar access is off.', {
         until: watchFor(store, state => state.access === 'granted'),

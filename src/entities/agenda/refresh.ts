@@ -2,8 +2,6 @@ import type { Agenda } from './agenda';
 import { markAllDue, type Recheck } from './attendance';
 import { readCalendar } from './read-calendar';
 
-const SLOW_READ_MS = 500;
-
 /** Resolves to false if it left attendees unchecked to let a write through. */
 async function reread(agenda: Agenda): Promise<boolean> {
     let finished = true;
@@ -14,11 +12,8 @@ async function reread(agenda: Agenda): Promise<boolean> {
     agenda.waitingRefresh = null;
     if (agenda.recheckEveryone) markAllDue(agenda.attendance);
     agenda.recheckEveryone = false;
-    const slow = setTimeout(() => agenda.store.set({ isReadSlow: true }), SLOW_READ_MS);
     // The failure is in the state, and has been logged.
     await Promise.allSettled([readCalendar(agenda, recheck)]);
-    clearTimeout(slow);
-    agenda.store.set({ isReadSlow: false });
     return finished;
 }
 

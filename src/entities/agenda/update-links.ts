@@ -90,7 +90,7 @@ export function forgetDeleted(state: AgendaState & { reading: Reading }, gone: r
     const restored = gone.map(link =>
         rowFor(link.calendarEventId, newEventFor(link, link, selectLinkCalendarId(state, link) ?? ''))
     );
-    // A break that was renamed into the user's own event would cover its former self.
+    // Leave out the event that a break was renamed into, or the restored break would clash with it.
     const others = state.reading.rows.filter(row => !gone.some(link => link.calendarEventId === row.id));
     const needIds = selectDays({ ...state, reading: { ...state.reading, rows: [...others, ...restored] } })
         .flatMap(day => day.breaks)

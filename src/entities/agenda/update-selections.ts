@@ -32,7 +32,7 @@ function lookalikes(selection: Selection, anchor: EventAnchor, index: EventIndex
     );
 }
 
-/** Settles doubt about a hidden or corrected series by going back to the occurrence last seen, whose time is known. */
+/** When a chosen series may have been renamed or resynced, fetches its last seen occurrence to learn its id now. */
 export async function lookUpSeries(agenda: Agenda, state: AgendaState): Promise<PlanEvent[]> {
     const { hides, corrections } = state.saved;
     const series = [...Object.values(hides), ...Object.values(corrections)].filter(({ scope }) => scope === 'series');

@@ -34,11 +34,11 @@ const hasCreation = (anchor: EventAnchor, row: CalendarEvent): boolean =>
 function hasIdentity(anchor: EventAnchor, occurrence: Occurrence): boolean {
     const { id, seriesId } = occurrence.row;
     if (seriesId === (anchor.seriesId ?? anchor.eventId) && slotOf(occurrence) === anchor.slot) return true;
-    // Occurrences share their series' id; only a row with an id of its own is named by it.
+    // All occurrences share their series' id, so the id identifies only a row that has its own.
     return id === anchor.eventId && seriesId !== id && anchor.seriesId !== id;
 }
 
-/** Finds the anchored occurrence by the strongest evidence that there is. Two things must always agree. */
+/** Finds the anchored occurrence, best match first. Two of its id, creation date, time and title must agree. */
 export function locate(anchor: EventAnchor, index: EventIndex, salt: string): Occurrence | undefined {
     const titled = ({ event }: Occurrence): boolean => hasTitle(anchor, event, salt);
     const atHome = ({ row }: Occurrence): boolean => row.calendarId === anchor.calendarId;
@@ -65,7 +65,7 @@ export function locate(anchor: EventAnchor, index: EventIndex, salt: string): Oc
     );
 }
 
-/** False for a one-off, and for an occurrence that iOS gave a new id: neither leads to the other repeats. */
+/** Whether the row's series id finds the other repeats. It doesn't for a one-off, or one that iOS gave a new id. */
 export const namesItsSeries = (
     { id, seriesId, edited }: CalendarEvent,
     anchor: EventAnchor,

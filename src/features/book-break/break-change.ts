@@ -28,7 +28,7 @@ export const addition = (after: BreakState): BreakChange => ({ before: null, aft
 export const subjectOf = ({ before, after }: BreakChange): BreakState => (after ?? before)!;
 
 export function reversed({ before, after, dismisses }: BreakChange): BreakChange {
-    // If the delete's answer is lost, the next read takes it for the user's own and dismisses the need.
+    // If a delete lands but reports failure, the next read assumes that the user did it and dismisses the need.
     return {
         before: after,
         after: before,
@@ -55,6 +55,6 @@ export const findBreak = (
 
 export function isInEffect(state: AgendaState, { before, after }: BreakChange): boolean {
     if (after) return findBreak(state, after)?.end === after.end;
-    // A link outlives its break only while the calendar can't be seen, or a copy is left.
+    // A link that remains means that the break's calendar can't be seen, not that the break is gone.
     return !findBreak(state, before!) && state.saved.links[before!.ref]?.start !== before!.start;
 }

@@ -7,7 +7,7 @@ import type { BreakChange } from './break-change';
 import { describeChanges } from './describe-changes';
 import { undoChanges } from './write-break';
 
-/** Says what was written, with Undo. `problems` are sentences about what wasn't, and hold `until` it reports. */
+/** Says what was written, with Undo. `problems` say what wasn't, and `until` reports when they stop being true. */
 export function useChangesToast(): (changes: BreakChange[], problems?: string[], until?: Watch) => void {
     const agenda = useAgenda();
     const show = useShowToast();

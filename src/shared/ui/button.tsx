@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
@@ -32,7 +32,9 @@ function useLook(variant: keyof typeof VARIANTS): { ink: Tone; surface: ViewStyl
     };
 }
 
-const Spinner = ({ tone }: { tone: Tone }): ReactNode => <ActivityIndicator aria-hidden color={usePalette()[tone]} />;
+const Spinner = ({ tone }: { tone: Tone }): ReactNode => (
+    <ActivityIndicator aria-hidden color={usePalette()[tone]} style={StyleSheet.absoluteFill} />
+);
 
 interface ButtonProps extends Common {
     small?: boolean;
@@ -58,10 +60,14 @@ export function Button({
             style={[styles.pill, small ? styles.small : styles.regular, surface, style]}
             {...press}
         >
-            {press.busy ? <Spinner tone={ink} /> : icon && <Icon name={icon} tone={ink} size={18} />}
-            <Text variant={small ? 'label' : 'strong'} tone={ink} center style={layout.shrink}>
-                {label}
-            </Text>
+            {/* The label keeps its room under the spinner, so that nothing moves. */}
+            <View style={[styles.content, press.busy && styles.unseen]}>
+                {icon && <Icon name={icon} tone={ink} size={18} />}
+                <Text variant={small ? 'label' : 'strong'} tone={ink} center style={layout.shrink}>
+                    {label}
+                </Text>
+            </View>
+            {press.busy && <Spinner tone={ink} />}
         </Tappable>
     );
 }
@@ -97,11 +103,12 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: SPACE.sm,
         borderRadius: RADIUS.pill,
         borderWidth: 1,
         maxWidth: '100%',
     },
+    content: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, flexShrink: 1 },
+    unseen: { opacity: 0 },
     regular: { minHeight: 56, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm },
     small: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });
