@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { booked } from '../../support/agenda';
-import { calendarApp, notificationCenter } from '../../support/device';
+import { appStore, calendarApp, notificationCenter } from '../../support/device';
 import { button, openTab, press, restart, setAppState, startPro, tap, text, wait } from '../../support/screens';
 import { at, clockOf, during } from '../../support/times';
 
@@ -94,6 +94,26 @@ test('a break’s own sheet starts, moves and removes it, and can’t hide it', 
     calendarApp.add('Errand', '11:05-11:15');
     await setAppState('active');
     expect(button(/^Breathing reset, 11:05.*Clashes/)).toBeOnTheScreen();
+});
+
+test('a clashing break that was added by hand moves to the next free slot, unless that has just been taken', async () => {
+    await startPro();
+    await press('Add Session', 'Add');
+    const call = calendarApp.add('Call', '08:00-08:30');
+    await setAppState('active');
+    await openTab('Suggestions');
+    calendarApp.edit(call, during('08:00-09:00'));
+    await press(/^Move to 08:30/);
+    expect([starts(), text(/just been taken/)]).toEqual([['08:00'], expect.anything()]);
+    await press(/^Move to 09:00/);
+    expect(starts()).toEqual(['09:00']);
+});
+
+test('a lapsed subscriber can still remove a break', async () => {
+    await acceptFourAndThen(() => (appStore.purchases = []));
+    await openTab('Today');
+    await press(/^Next break/, 'Remove');
+    expect(starts()).toEqual(['12:00', '15:30', '16:05']);
 });
 
 test('Today shows the next break, with Start once it is near', async () => {

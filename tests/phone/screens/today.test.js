@@ -57,6 +57,7 @@ test('the banner names the high day and opens it', async () => {
     await press(/Thursday has a high load/);
     expect(text('thursday.')).toBeOnTheScreen();
     expect(screen.getAllByTestId('score-part')).toHaveLength(3);
+    expect(screen.getByTestId('strip-key', { includeHiddenElements: true })).toHaveTextContent('MeetingsLong run');
     expect(text(/^Capped at 100/)).toBeOnTheScreen();
 });
 
