@@ -24,27 +24,24 @@ export interface EventIndex {
 export const slotOf = ({ event, row }: Occurrence): Minute =>
     row.originalStart ? toMinute(Date.parse(row.originalStart)) : event.start;
 
-/** Files each occurrence under its key, and under its other key where that differs. */
-function fileUnder<Key>(
-    occurrences: Occurrence[],
-    keyOf: (occurrence: Occurrence) => Key,
-    otherKeyOf: typeof keyOf
-): (key: Key) => Occurrence[] {
-    const [keys, values]: [Key[], Occurrence[]] = [[], []];
-    for (const occurrence of occurrences) {
-        const key = keyOf(occurrence);
-        keys.push(key);
-        values.push(occurrence);
-        if (otherKeyOf(occurrence) === key) continue;
-        keys.push(otherKeyOf(occurrence));
-        values.push(occurrence);
-    }
-    return lookupOf(keys, values);
-}
-
 export const indexEvents = memoizeOne((events: readonly PlanEvent[]): EventIndex => {
-    const occurrences: Occurrence[] = [];
-    for (const event of events) for (const row of event.copies) occurrences.push({ event, row });
+    // Three lists in step. Each event's first row comes first; copies and repeats then add what else finds them.
+    const occurrences = events.map((event): Occurrence => ({ event, row: event.copies[0] }));
+    const slots = events.map((event): Minute | null => event.start);
+    const ids = events.map((event): string | null => event.copies[0].id);
+    function add(occurrence: Occurrence, slot: Minute | null, id: string | null): void {
+        occurrences.push(occurrence);
+        slots.push(slot);
+        ids.push(id);
+    }
+    for (const event of events)
+        for (const row of event.copies) {
+            if (row !== event.copies[0]) add({ event, row }, event.start, row.id);
+            if (row.seriesId === null) continue;
+            const slot = slotOf({ event, row });
+            if (slot !== event.start) add({ event, row }, slot, null);
+            if (row.seriesId !== row.id) add({ event, row }, null, row.seriesId);
+        }
     const byTitle = lookupOf(
         events.map(event => event.normalizedTitle),
         events
@@ -56,12 +53,8 @@ export const indexEvents = memoizeOne((events: readonly PlanEvent[]): EventIndex
         )
     );
     return {
-        at: fileUnder(occurrences, ({ event }) => event.start, slotOf),
-        withId: fileUnder(
-            occurrences,
-            ({ row }) => row.id,
-            ({ row }) => row.seriesId ?? row.id
-        ),
+        at: lookupOf(slots, occurrences),
+        withId: lookupOf(ids, occurrences),
         withTitle(salt, titleHash) {
             const title = recallText(titleHash);
             return title === undefined ? byTitleHash(salt)(titleHash) : byTitle(title);

@@ -54,9 +54,9 @@ function planDay(frame: DayFrame, input: PlanInput): DayPlan {
     const day = { frame, score, events, gaps, now, formatTime };
 
     const needs = needsOf(day);
+    const thisDay = { events: events.concat(hidden), blocked };
     const breaks = recovery.map((event): BookedBreak => {
-        const nearby = contains(frame, event) ? { events: events.concat(hidden), blocked } : input;
-        const clash = describeClashOf(event, nearby, formatTime);
+        const clash = describeClashOf(event, contains(frame, event) ? thisDay : input, formatTime);
         return { event, clash, metNeedIds: clash ? [] : needs.filter(need => meets(event, need)).map(({ id }) => id) };
     });
     const stale = findStale(breaks, day, input.isComplete);

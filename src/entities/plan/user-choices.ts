@@ -49,7 +49,7 @@ export function applyChoices(
     const hidden = matchSelections(events, hides);
     const corrected = matchSelections(events, corrections);
     return events.map(event => {
-        const marked = hidden.has(event) ? { ...event, hides: hidden.get(event)! } : event;
+        const marked = hidden.size > 0 && hidden.has(event) ? { ...event, hides: hidden.get(event)! } : event;
         if (event.booking) return marked;
         const correction = corrected.has(event) ? strongest(corrected.get(event)!) : null;
         if (correction && correction.category !== 'automatic')
