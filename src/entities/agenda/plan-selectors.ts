@@ -129,6 +129,9 @@ const plannedDays = (state: AgendaState): DayPlan[] => (selectHasPlan(state) ? s
 const suggestions = memoizeOne((all: DayPlan[]) => all.flatMap(day => day.suggestions));
 export const selectSuggestions = (state: AgendaState): Suggestion[] => suggestions(plannedDays(state));
 
+const staleBreaks = memoizeOne((all: DayPlan[]) => all.flatMap(day => day.stale));
+export const selectStale = (state: AgendaState): StaleBreak[] => staleBreaks(selectDays(state));
+
 /** The day's stale breaks that no suggestion offers to move. */
 const unplacedStale = (day: DayPlan): StaleBreak[] =>
     day.stale.filter(stale => !day.suggestions.some(({ moves }) => moves === stale));

@@ -91,6 +91,7 @@ export function scoreDay(events: readonly ScoredSpan[], day: DayFrame): DayScore
     const spans: Record<Category, Span[]> = { meeting: [], focus: [], admin: [], personal: [], recovery: [] };
     // A break that the user tagged as load is scored as admin, but is no part of a run.
     const taggedBreaks: Span[] = [];
+    // The two commonest categories are named outright, which is quicker than a lookup by key.
     for (const event of events)
         if (event.category === 'meeting') spans.meeting.push(event);
         else if (event.category === 'admin') (event.booking ? taggedBreaks : spans.admin).push(event);

@@ -3,7 +3,6 @@ import { describeStart } from '@entities/agenda/describe-when';
 import { BREAKS } from '@entities/break/kinds';
 import type { Suggestion } from '@entities/plan/types';
 import { WRITE_UNANSWERED } from '@features/book-break/write-break';
-import { TimeoutError } from '@shared/lib/deadline';
 import { messageOf } from '@shared/lib/errors';
 import { countOf } from '@shared/lib/text';
 
@@ -20,12 +19,14 @@ const verbFor = (items: Suggestion[]): string =>
 
 function describeFailed({ failed, error }: AcceptOutcome, state: AgendaState): string[] {
     if (failed.length === 0) return [];
-    if (error instanceof TimeoutError) return [WRITE_UNANSWERED];
+    const cause = messageOf(error, '');
+    // Such a write may still land, so it isn't called failed.
+    if (cause === WRITE_UNANSWERED) return [cause];
     const names =
         failed.length > MOST_NAMED
             ? countOf(failed.length, 'break')
             : failed.map(item => describeSuggestion(item, state)).join(', ');
-    return [`Couldn’t be ${verbFor(failed)}, and still pending: ${names}. ${messageOf(error, '')}`.trim()];
+    return [`Couldn’t be ${verbFor(failed)}, and still pending: ${names}. ${cause}`.trim()];
 }
 
 function describeOvertaken({ overtaken }: AcceptOutcome, state: AgendaState): string[] {

@@ -3,7 +3,7 @@ import { selectCalendarIdentity } from '@entities/agenda/calendar-selectors';
 import { selectBookingReader } from '@entities/agenda/plan-selectors';
 import { put, remove } from '@entities/agenda/saved';
 import { ownerCheck, type AppEventLink } from '@entities/break/link';
-import { markerFields, markerReader, newEventFor, notesFor } from '@entities/break/marker';
+import { markerFields, newEventFor, notesFor } from '@entities/break/marker';
 import { repeats } from '@entities/plan/events';
 import type { CalendarEvent } from '@shared/lib/calendar/calendar';
 import { BREAK_REPEATS } from '@shared/lib/calendar/guards';
@@ -70,19 +70,20 @@ async function create(agenda: Agenda, after: BreakState): Promise<void> {
 }
 
 /** The rows that make up the break, as the fresh read found them. */
-function ownRows(state: AgendaState, before: BreakState): CalendarEvent[] {
+function ownRows(state: AgendaState, before: BreakState): { row: CalendarEvent; ref: string }[] {
     const event = findBreak(state, before);
     if (!event?.booking?.managed) throw new UserFacingError(BREAK_HAS_CHANGED);
     if (repeats(event)) throw new UserFacingError(BREAK_REPEATS);
     const bookingOf = selectBookingReader(state);
-    return event.copies.filter(row => bookingOf(row)?.managed);
+    return event.copies.flatMap(row => {
+        const booking = bookingOf(row);
+        return booking?.managed ? { row, ref: booking.ref } : [];
+    });
 }
 
 async function move(agenda: Agenda, before: BreakState, after: BreakState): Promise<void> {
     const state = agenda.store.get();
-    const markerOf = markerReader(Object.values(state.saved.links));
-    for (const row of ownRows(state, before)) {
-        const { ref } = markerOf(row)!;
+    for (const { row, ref } of ownRows(state, before)) {
         const change = { start: after.start, end: after.end, notes: notesFor({ ...after, ref }, row.notes) };
         await agenda.services.calendar.updateEvent(row.id, change, ownerCheck(ref, state.saved.links));
         showRows(agenda, rows => rows.map(other => (other === row ? changedRow(row, change) : other)));
@@ -92,9 +93,7 @@ async function move(agenda: Agenda, before: BreakState, after: BreakState): Prom
 
 async function erase(agenda: Agenda, before: BreakState): Promise<void> {
     const state = agenda.store.get();
-    const markerOf = markerReader(Object.values(state.saved.links));
-    for (const row of ownRows(state, before)) {
-        const { ref } = markerOf(row)!;
+    for (const { row, ref } of ownRows(state, before)) {
         await agenda.services.calendar.deleteEvent(row.id, ownerCheck(ref, state.saved.links));
         showRows(agenda, rows => rows.filter(other => other !== row));
         if (state.saved.links[ref]?.calendarEventId === row.id)

@@ -1,7 +1,13 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
 import { selectMissesCalendar } from '@entities/agenda/calendar-problems';
 import { selectWritable } from '@entities/agenda/calendar-selectors';
-import { selectDays, selectEvents, selectHasPlan, selectMarkedEvents } from '@entities/agenda/plan-selectors';
+import {
+    selectDays,
+    selectEvents,
+    selectHasPlan,
+    selectMarkedEvents,
+    selectStale,
+} from '@entities/agenda/plan-selectors';
 import { markerFields, type Marker } from '@entities/break/marker';
 import { isDayLong } from '@entities/plan/events';
 import { earliestStart, roomFor } from '@entities/plan/spans';
@@ -90,7 +96,7 @@ export function requireBreak(state: AgendaState, wanted: Pick<BreakState, 'ref' 
 
 /** The user put it there, so it isn't called outdated a moment later. */
 async function keepIfOutdated(agenda: Agenda, { ref, start }: Draft): Promise<void> {
-    const stale = selectDays(agenda.store.get()).flatMap(day => day.stale);
+    const stale = selectStale(agenda.store.get());
     if (stale.some(({ event, why }) => why === 'outdated' && event.booking?.ref === ref && event.start === start))
         await agenda.save(keepBreak(ref)).catch(logFailure('Keeping a moved break'));
 }

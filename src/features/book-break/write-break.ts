@@ -8,7 +8,7 @@ import type { Marker } from '@entities/break/marker';
 import { spanOfRow } from '@entities/plan/events';
 import type { CalendarSource } from '@shared/lib/calendar/calendar';
 import { TimeoutError } from '@shared/lib/deadline';
-import { messageOf, UserFacingError } from '@shared/lib/errors';
+import { UserFacingError } from '@shared/lib/errors';
 import { logFailure } from '@shared/lib/log';
 import { overlaps, type Span } from '@shared/lib/time/minutes';
 
@@ -19,9 +19,6 @@ const NO_WRITABLE_CALENDAR = 'None of your calendars accepts new events.';
 export const WRITE_FAILED = 'That couldn’t be added to your calendar. Try again.';
 export const CHANGE_FAILED = 'Your calendar couldn’t be changed. Try again.';
 export const WRITE_UNANSWERED = 'Your calendar didn’t answer. If the change still goes through, it will show here.';
-
-export const describeWriteFailure = (error: unknown, otherwise: string): string =>
-    error instanceof TimeoutError ? WRITE_UNANSWERED : messageOf(error, otherwise);
 
 /** Why nothing can be added to a calendar right now, if that is so. */
 export function selectWriteObstacle(state: AgendaState): string | null {
@@ -67,8 +64,8 @@ async function applyAll(agenda: Agenda, changes: BreakChange[]): Promise<Map<Bre
             if (!isInEffect(agenda.store.get(), change)) await applyChange(agenda, change);
         } catch (error) {
             logFailure('Writing a break')(error);
-            errors.set(change, error);
             if (error instanceof TimeoutError) timeout = error;
+            errors.set(change, timeout ? new UserFacingError(WRITE_UNANSWERED, { cause: timeout }) : error);
         }
     }
     void timeout?.ended.then(() => refreshChanges(agenda));
@@ -113,9 +110,8 @@ export function writeBreaks(
 
 /** For a write that counts as failed if any part of it did. */
 export function requireDone({ done, failed }: WriteOutcome): BreakChange[] {
-    if (!failed[0]) return done;
-    const { error } = failed[0];
-    throw error instanceof TimeoutError ? new UserFacingError(WRITE_UNANSWERED, { cause: error }) : error;
+    if (failed[0]) throw failed[0].error;
+    return done;
 }
 
 /** Safe to try again: what has already been undone is left alone. */

@@ -1,5 +1,5 @@
 import type { Agenda, AgendaState } from '@entities/agenda/agenda';
-import { selectDays } from '@entities/agenda/plan-selectors';
+import { selectDays, selectStale } from '@entities/agenda/plan-selectors';
 import type { PlanEvent } from '@entities/plan/types';
 import { findBreak, moveOf, stateOfBreak } from '@features/book-break/break-change';
 import { requireBreak, requireFreeSlot } from '@features/book-break/draft';
@@ -24,7 +24,7 @@ export function removeBreaks(agenda: Agenda, shown: readonly PlanEvent[]): Promi
 /** Leaves any that a fresh read shows to be wanted again. */
 export function removeStaleBreaks(agenda: Agenda, shown: readonly PlanEvent[]): Promise<WriteOutcome> {
     return writeBreaks(agenda, [], state => {
-        const stillStale = selectDays(state).flatMap(day => day.stale.map(({ event }) => event));
+        const stillStale = selectStale(state).map(({ event }) => event);
         return stillStale
             .filter(event => shown.some(other => findBreak(state, stateOfBreak(other)) === event))
             .map(event => ({ before: stateOfBreak(event), after: null, dismisses: [], revives: [] }));

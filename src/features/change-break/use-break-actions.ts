@@ -10,8 +10,9 @@ import type { TrainingSession } from '@entities/training/sessions';
 import { useAddToCalendar } from '@features/book-break/add-to-calendar';
 import { keepBreak } from '@features/book-break/keep-break';
 import { useChangesToast } from '@features/book-break/use-changes-toast';
-import { CHANGE_FAILED, describeWriteFailure, type WriteOutcome } from '@features/book-break/write-break';
+import { CHANGE_FAILED, type WriteOutcome } from '@features/book-break/write-break';
 import { useGate } from '@features/subscribe/gate';
+import { messageOf } from '@shared/lib/errors';
 import type { Minute } from '@shared/lib/time/minutes';
 import { useShowToast } from '@shared/ui/toast';
 import { useAttempt } from '@shared/ui/use-attempt';
@@ -44,7 +45,7 @@ export function useBreakActions(): BreakActions {
     async function write(kind: 'move' | 'remove', start: () => Promise<WriteOutcome>): Promise<void> {
         if (busy) return;
         const report = ({ done, failed }: WriteOutcome): void => {
-            const problems = new Set(failed.map(({ error }) => describeWriteFailure(error, CHANGE_FAILED)));
+            const problems = new Set(failed.map(({ error }) => messageOf(error, CHANGE_FAILED)));
             showChanges(
                 done,
                 done.length + failed.length > 0 ? [...problems] : ['Your calendar has changed, so nothing was removed.']

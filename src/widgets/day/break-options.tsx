@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAgendaState } from '@entities/agenda/agenda-context';
-import { selectDays } from '@entities/agenda/plan-selectors';
+import { selectStale } from '@entities/agenda/plan-selectors';
 import { repeats } from '@entities/plan/events';
 import type { PlanEvent } from '@entities/plan/types';
 import { STALE_LABELS } from '@entities/plan/wording';
@@ -23,11 +23,7 @@ function whyLocked(event: PlanEvent): string | null {
 /** Start, Move and Remove for one of the app's own breaks. */
 export function BreakOptions({ event, onDone }: { event: PlanEvent; onDone(): void }): ReactNode {
     const { start, pickTime, remove, keep } = useBreakActions();
-    const stale = useAgendaState(state =>
-        selectDays(state)
-            .flatMap(day => day.stale)
-            .find(other => other.event === event)
-    );
+    const stale = useAgendaState(state => selectStale(state).find(other => other.event === event));
     const session = findSession(event.booking?.sessionId ?? null);
     const locked = whyLocked(event);
     // The sheet closes first, since what follows opens beneath it.

@@ -161,6 +161,17 @@ test('Undo says what it did, and a failed one can be tried again', async () => {
     expect([text('Undone. 2 breaks removed.'), booked()]).toEqual([expect.anything(), []]);
 });
 
+test.each([
+    ['Suggestions', 'Accept All'],
+    ['Library', /^Add Box breathing/],
+])('a write from %s that never answers isn’t called failed', async (tab, name) => {
+    await openWithCall(tab);
+    bridge.failEvery('createEvent', 'hang');
+    await press(name);
+    await wait(15_000);
+    expect(text('Your calendar didn’t answer. If the change still goes through, it will show here.')).toBeOnTheScreen();
+});
+
 test('twelve failures are counted, not listed', async () => {
     for (const range of ['09:00-12:00', '13:00-15:30']) calendarApp.addSeries('Call', range, [0, 1, 2]);
     await openWithCall('Suggestions');

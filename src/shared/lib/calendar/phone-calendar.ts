@@ -19,7 +19,7 @@ import type {
 import { matchesQuery, refuseForeign, refuseTooMany, refuseUnwritable } from './guards';
 import { isInvitation, readAttendance, userAddressOf } from './attendance';
 import { copyCalendar, copyEvent, markUnruledSeries } from './phone-fields';
-import { isCancelled } from './rows';
+import { isCancelled, isoOf } from './rows';
 
 type NativeEvent = CalendarLibrary.ExpoCalendarEvent;
 
@@ -123,8 +123,8 @@ export function createPhoneCalendar(
         end,
     }: EventChange): Record<'notes' | 'startDate' | 'endDate' | 'timeZone', string> => ({
         notes,
-        startDate: toDate(start).toISOString(),
-        endDate: toDate(end).toISOString(),
+        startDate: isoOf(start),
+        endDate: isoOf(end),
         timeZone: timeZone(),
     });
 

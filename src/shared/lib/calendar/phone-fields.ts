@@ -1,7 +1,7 @@
 import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
 import type { Event as LegacyEvent } from 'expo-calendar/legacy';
 
-import { addDays, DAY, MINUTE_MS, toMinute, utcDate } from '../time/minutes';
+import { addDays, DAY_MS, toMinute, utcDate } from '../time/minutes';
 import { localDate } from '../time/zone';
 import type { CalendarEvent, CalendarSource } from './calendar';
 
@@ -22,7 +22,7 @@ function isoText(value: NativeDate): string {
 function allDayDate(text: string, edge: 'start' | 'end', timeZone: string): string {
     const milliseconds = Date.parse(text);
     if (Number.isNaN(milliseconds)) return text;
-    if (milliseconds % (DAY * MINUTE_MS) === 0) return utcDate(toMinute(milliseconds));
+    if (milliseconds % DAY_MS === 0) return utcDate(toMinute(milliseconds));
     return edge === 'start'
         ? localDate(toMinute(milliseconds), timeZone)
         : addDays(localDate(toMinute(milliseconds - 1), timeZone), 1);

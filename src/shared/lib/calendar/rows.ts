@@ -21,7 +21,7 @@ export function plainEvent(
     };
 }
 
-const isoOf = (minute: Minute): string => toDate(minute).toISOString();
+export const isoOf = (minute: Minute): string => toDate(minute).toISOString();
 
 /** How a newly created event reads back. */
 export const rowFor = (id: string, { start, end, ...text }: NewEvent): CalendarEvent =>
